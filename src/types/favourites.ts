@@ -1,0 +1,7 @@
+export type FavouriteTarget = {
+  targetType: 'content' | 'place';
+  targetId: string;
+  title: string;
+};
+
+export type Favourite = FavouriteTarget & {id: string; savedAt: string};
