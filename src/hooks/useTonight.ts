@@ -1,0 +1,43 @@
+import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+
+import {dueTonight, type Collection} from '../lib/collections';
+import {entriesKey} from '../lib/wasteEntries';
+import {useGuideState, useNow, useSession} from './useGuide';
+
+function eveningKey(date: Date, collection: Collection): string {
+  return `${date.toDateString()}\n${entriesKey(collection.entries)}`;
+}
+
+/**
+ * Opening or saving after the reminder time moves tonight's alarm to next
+ * week, even if it was running late. So the app says once, by itself, what
+ * goes out. `view` is what the resident is looking at; Home's card counts.
+ */
+export function useTonight(view: 'home' | 'otherTab' | 'noTab'): {
+  collection?: Collection;
+  dismiss: () => void;
+} {
+  const {calendar, prompts} = useSession().stores;
+  const attendedAt = useGuideState(state => state.attendedAt);
+  const now = useNow();
+  const due = dueTonight(useStore(calendar), attendedAt);
+  const key = due && eveningKey(attendedAt, due);
+  const isNew = useStore(
+    prompts,
+    state => key !== undefined && state.lastEveningShown !== key,
+  );
+  const [showing, setShowing] = useState<string>();
+
+  if (isNew && view === 'otherTab' && showing !== key) setShowing(key);
+  if (view === 'home' && showing) setShowing(undefined);
+
+  useEffect(() => {
+    if (isNew && view !== 'noTab') prompts.hold({lastEveningShown: key});
+  }, [isNew, key, prompts, view]);
+
+  return {
+    collection: due && showing === eveningKey(now, due) ? due : undefined,
+    dismiss: () => setShowing(undefined),
+  };
+}
