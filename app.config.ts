@@ -94,6 +94,7 @@ export default function appConfig(): ExpoConfig {
     extra: {hasMapsKey: Boolean(mapsKey)},
     plugins: [
       './plugins/withoutPush',
+      './plugins/withLightTheme',
       ['expo-dev-client', {addGeneratedScheme: !isProduction}],
       [
         'expo-splash-screen',
