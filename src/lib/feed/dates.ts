@@ -22,7 +22,9 @@ const MONTHS = [
 const DATE =
   /^(\d{1,4}|[a-z]{3,9})[-/. ]+(\d{1,2}|[a-z]{3,9})[-/., ]+(\d{1,4})(?!\d)(.*)$/;
 const TIME =
-  /^(?:t|,? (?:ore )?)(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?([ap]m)? ?(z|utc|[+-]\d\d(?::?[0-5]\d)?)?$/;
+  /^(?:t|,? (?:ore )?)(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)? ?([ap]m)? ?(z|utc|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/;
+/** "10:00-12:00" is a start and an end, not a time twelve hours behind UTC. */
+const TIME_RANGE = /^(?:t|,? (?:ore )?)\d\d?[:.]\d\d ?-/;
 const UNREADABLE = {
   problem: 'is not a date: write it like 2027-01-25 or 2027-01-25T18:30',
 };
@@ -53,7 +55,7 @@ function inRome(wallClock: number): DateReading {
 
 function withTime(midnight: number, written: string): DateReading {
   const match = TIME.exec(written);
-  if (!match) return UNREADABLE;
+  if (!match || TIME_RANGE.test(written)) return UNREADABLE;
   const [, h, minute, second = '0', fraction = '', half, zone] = match;
   const hour = half ? (Number(h) % 12) + (half === 'pm' ? 12 : 0) : Number(h);
   const sinceMidnight =
@@ -61,7 +63,12 @@ function withTime(midnight: number, written: string): DateReading {
     Number(minute) * MINUTE +
     Number(second) * 1000 +
     Number(fraction.padEnd(3, '0').slice(0, 3));
-  if (sinceMidnight > DAY || Number(minute) > 59 || Number(second) > 59) {
+  if (
+    sinceMidnight > DAY ||
+    (half && Number(h) > 12) ||
+    Number(minute) > 59 ||
+    Number(second) > 59
+  ) {
     return {problem: 'has a time that does not exist'};
   }
   if (!zone) return inRome(midnight + sinceMidnight);

@@ -1,0 +1,156 @@
+import {QueryClient} from '@tanstack/react-query';
+import type {RequestListener} from 'node:http';
+import {gzipSync} from 'node:zlib';
+
+import {cachedQuery} from '../../src/hooks/queries/cached';
+import {feedCache} from '../../src/hooks/queries/feedCache';
+import {createFeedSource} from '../../src/services/feedSource';
+import type {Shelf} from '../../src/services/storage';
+import {fakeTimeouts, serveOnLoopback} from './loopback';
+import {contact, sampleFeed} from './sampleFeed';
+
+const server = serveOnLoopback();
+const next = JSON.stringify(sampleFeed({feedVersion: 'two'}));
+const huge = next.padEnd(10_000_001);
+
+afterEach(() => jest.useRealTimers());
+
+function launch(shelf: Shelf) {
+  const client = new QueryClient({
+    defaultOptions: {queries: {retry: false, gcTime: Infinity}},
+  });
+  const query = cachedQuery(
+    shelf,
+    feedCache,
+    createFeedSource(server.url).load,
+  );
+  const state = client
+    .getQueryCache()
+    .build(client, client.defaultQueryOptions(query));
+  return {
+    shown: () => state.state.data,
+    refresh(answer: RequestListener) {
+      server.answer = answer;
+      return client.fetchQuery({...query, staleTime: 0});
+    },
+  };
+}
+
+async function withCache() {
+  const stored = new Map<string, string>();
+  const shelf: Shelf = {
+    read: key => stored.get(key),
+    write: (key, value) => Boolean(stored.set(key, value)),
+  };
+  const app = launch(shelf);
+  const cached = await app.refresh((_, reply) =>
+    reply.end(JSON.stringify(sampleFeed())),
+  );
+  return {
+    ...app,
+    shelf,
+    expectCacheIntact() {
+      expect(app.shown()).toEqual(cached);
+      expect(launch(shelf).shown()).toMatchObject(cached);
+    },
+  };
+}
+
+test.each<[string, RequestListener, RegExp]>([
+  ['an error', (_, reply) => reply.writeHead(503).end(next), /503/],
+  ['a captive portal', (_, reply) => reply.end('<html>Sign in</html>'), /JSON/],
+  ['an empty reply', (_, reply) => reply.end(), /JSON/],
+  ['a cut-off file', (_, reply) => reply.end(next.slice(0, -9)), /JSON/],
+  [
+    'a dropped connection',
+    (_, reply) => reply.write(next.slice(0, 99), () => reply.destroy()),
+    /terminated|fetch failed/,
+  ],
+  ['a file over 10 MB', (_, reply) => reply.end(huge), /over 10000000/],
+  [
+    'a file that unpacks to over 10 MB',
+    (_, reply) =>
+      reply.writeHead(200, {'Content-Encoding': 'gzip'}).end(gzipSync(huge)),
+    /over 10000000/,
+  ],
+  [
+    'Latin-1',
+    (_, reply) => reply.end(Buffer.from(next, 'latin1')),
+    /utf-8|decod/i,
+  ],
+  [
+    'a feed with no town',
+    (_, reply) => reply.end(JSON.stringify(sampleFeed({municipalities: []}))),
+    /no usable town/,
+  ],
+])('%s keeps the cache', async (_, answer, reason) => {
+  const app = await withCache();
+  await expect(app.refresh(answer)).rejects.toMatchObject({
+    message: expect.stringMatching(reason),
+  });
+  app.expectCacheIntact();
+});
+
+test.each([
+  ['before its headers', ''],
+  ['in its body', next.slice(0, 99)],
+])(
+  'a reply that stalls %s is given up at 10 s and keeps the cache',
+  async (_, start) => {
+    const app = await withCache();
+    fakeTimeouts();
+    const failed = jest.fn();
+    let refresh;
+    await new Promise(stalled => {
+      refresh = app
+        .refresh((_request, reply) =>
+          start ? reply.write(start, stalled) : stalled(null),
+        )
+        .catch(failed);
+    });
+    await jest.advanceTimersByTimeAsync(9_999);
+    expect(failed).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    await refresh;
+    expect(failed).toHaveBeenCalledWith(
+      expect.objectContaining({name: 'AbortError'}),
+    );
+    app.expectCacheIntact();
+  },
+);
+
+test('a good file replaces the cache, without its one bad record', async () => {
+  const app = await withCache();
+  const feed = sampleFeed({
+    feedVersion: 'two',
+    contacts: [{id: 'bad'}, contact],
+  });
+  await app.refresh((_, reply) => reply.end(`\uFEFF${JSON.stringify(feed)}`));
+  expect(launch(app.shelf).shown()?.value).toMatchObject({
+    feedVersion: 'two',
+    contacts: [{id: 'hall'}],
+  });
+});
+
+test('an accent split between two packets is read whole', async () => {
+  const app = await withCache();
+  const bytes = Buffer.from(next);
+  const middle = bytes.indexOf('à') + 1;
+  const {value} = await app.refresh((_, reply) => {
+    reply.write(bytes.subarray(0, middle));
+    setTimeout(() => reply.end(bytes.subarray(middle)), 20);
+  });
+  expect(value.content[0].title).toBe('Fiera in città');
+});
+
+test('a cache that cannot be written still shows the feed', async () => {
+  const app = launch({read: () => undefined, write: () => false});
+  await app.refresh((_, reply) => reply.end(next));
+  expect(app.shown()?.value.feedVersion).toBe('two');
+});
+
+test('with no address the bundled feed is used', async () => {
+  const source = createFeedSource(undefined);
+  expect(source.isBuiltIn).toBe(true);
+  expect((await source.load()).municipalities).not.toEqual([]);
+});
