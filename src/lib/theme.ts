@@ -18,6 +18,7 @@ export const colors = {
   green: '#17632E',
   paleGreen: '#E6F5EA',
   red: '#BA1A1A',
+  scrim: '#00000080',
 } as const;
 
 export const spacing = {xs: 4, s: 8, m: 12, l: 16, page: 20} as const;

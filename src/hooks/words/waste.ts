@@ -33,6 +33,11 @@ export const wasteWords = defineMessages({
     id: 'waste.collectionOn',
     defaultMessage: '{weekday} collection',
   },
+  switchedOff: {
+    id: 'waste.switchedOff',
+    defaultMessage: 'You have switched reminders off.',
+  },
+  saved: {id: 'waste.saved', defaultMessage: 'Calendar saved'},
   unsaved: {id: 'waste.unsaved', defaultMessage: 'Unsaved changes'},
   help: {id: 'waste.help', defaultMessage: 'Reminder late or missing?'},
 });

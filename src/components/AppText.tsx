@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+
+import {colors} from '../lib/theme';
+import {TITLE_FONT} from './titleFont';
+
+type Props = TextProps & {variant?: keyof typeof styles; color?: string};
+
+export function AppText({
+  variant = 'body',
+  color,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const isHeading = variant === 'title' || variant === 'heading';
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      style={[styles[variant], color ? {color} : null, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {fontFamily: TITLE_FONT, fontSize: 24, color: colors.navy},
+  heading: {fontFamily: TITLE_FONT, fontSize: 19, color: colors.navy},
+  body: {fontSize: 16, lineHeight: 23, color: colors.text},
+  strong: {fontSize: 16, lineHeight: 23, fontWeight: '600', color: colors.text},
+  small: {fontSize: 14, lineHeight: 20, color: colors.muted},
+});

@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {useServices} from '../contexts/services';
+import {useFeed} from '../hooks/queries/feed';
+import {useGuideState} from '../hooks/useGuide';
+import {common} from '../hooks/words/common';
+import {feedDate, phoneMoment} from '../hooks/words/dates';
+import {readDate} from '../lib/feed/dates';
+import {AppText} from './AppText';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {EmptyState, Loading} from './EmptyState';
+
+const m = defineMessages({
+  offline: {
+    id: 'feed.offline',
+    defaultMessage: 'Offline — last updated {time}',
+  },
+  connect: {
+    id: 'feed.connect',
+    defaultMessage: 'Connect to load local information',
+  },
+  builtIn: {
+    id: 'feed.builtIn',
+    defaultMessage:
+      'Built-in information from {date}. It is not updated and has no alerts.',
+  },
+  updated: {id: 'feed.updated', defaultMessage: 'Last updated {time}'},
+});
+
+/** Loading, "Connect…" or the offline banner; nothing while all is well. */
+export function FeedStatus(): ReactElement | null {
+  const intl = useIntl();
+  const {isBuiltIn} = useServices().feed;
+  const {fetchedAt, hasFailed, refresh} = useFeed();
+  const isOnline = useGuideState(state => state.isOnline);
+
+  if (fetchedAt === undefined) {
+    return hasFailed ? (
+      <EmptyState icon="cloud-off" text={intl.formatMessage(m.connect)}>
+        <Button look="outlined" label={common.retry} onPress={refresh} />
+      </EmptyState>
+    ) : (
+      <Loading />
+    );
+  }
+  if (isBuiltIn || (isOnline && !hasFailed)) return null;
+  return (
+    <Banner
+      icon="cloud-off"
+      text={intl.formatMessage(m.offline, {time: phoneMoment(intl, fetchedAt)})}
+    />
+  );
+}
+
+/** How fresh the information is. The built-in feed gives its own date, never the time it was read. */
+export function FeedAge(): ReactElement | null {
+  const intl = useIntl();
+  const {isBuiltIn} = useServices().feed;
+  const {feed, fetchedAt} = useFeed();
+  if (!feed || fetchedAt === undefined) return null;
+  const made = readDate(feed.feedVersion, 'start');
+  return (
+    <AppText variant="small">
+      {isBuiltIn
+        ? intl.formatMessage(m.builtIn, {
+            date: 'iso' in made ? feedDate(intl, made.iso) : feed.feedVersion,
+          })
+        : intl.formatMessage(m.updated, {time: phoneMoment(intl, fetchedAt)})}
+    </AppText>
+  );
+}

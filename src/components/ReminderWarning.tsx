@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {useSession} from '../hooks/useGuide';
+import {useReminderProblem} from '../hooks/useReminderProblem';
+import {common} from '../hooks/words/common';
+import {AccessBanner} from './AccessBanner';
+import {Banner} from './Banner';
+import {Button} from './Button';
+
+const m = defineMessages({
+  damaged: {
+    id: 'reminderWarning.damaged',
+    defaultMessage: 'Your calendar could not be read',
+  },
+  damagedText: {
+    id: 'reminderWarning.damagedText',
+    defaultMessage:
+      'No reminders will arrive until you enter it again and save.',
+  },
+  failed: {
+    id: 'reminderWarning.failed',
+    defaultMessage: 'Reminders could not be set',
+  },
+  failedText: {
+    id: 'reminderWarning.failedText',
+    defaultMessage:
+      'Your calendar is saved, but the phone did not accept the change.',
+  },
+});
+
+export function ReminderWarning(): ReactElement | null {
+  const {formatMessage: t} = useIntl();
+  const {reminders} = useSession();
+  const problem = useReminderProblem();
+  if (!problem) return null;
+  if (problem === 'damaged')
+    return <Banner title={t(m.damaged)} text={t(m.damagedText)} />;
+  if (problem !== 'schedulingFailed')
+    return <AccessBanner kind="reminder" problem={problem} />;
+  return (
+    <Banner title={t(m.failed)} text={t(m.failedText)}>
+      <Button label={common.retry} onPress={reminders.repair} />
+    </Banner>
+  );
+}

@@ -1,0 +1,88 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import type {ReactElement, ReactNode} from 'react';
+import {useIntl, type MessageDescriptor} from 'react-intl';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {common} from '../hooks/words/common';
+import {colors, radius, spacing} from '../lib/theme';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import type {IconName} from './Icon';
+import {layout} from './layout';
+import {Toast} from './Toast';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  text?: string;
+  closeLabel?: MessageDescriptor;
+  onClose: () => void;
+  children?: ReactNode;
+};
+
+/**
+ * Open for as long as it is rendered. The modal gives it the back button and
+ * the screen reader's focus, and keeps the gesture libraries out of start-up.
+ */
+export function Sheet({
+  closeLabel = common.close,
+  onClose,
+  children,
+  ...heading
+}: Props): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={heading.title}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <BottomSheet
+          topInset={top + 48}
+          animateOnMount={false}
+          enableContentPanningGesture={false}
+          handleComponent={null}
+          backgroundComponent={({style}) => (
+            <View style={[style, styles.sheet]} />
+          )}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}>
+          <BottomSheetScrollView>
+            <View
+              style={[
+                layout.padded,
+                layout.stack,
+                {paddingBottom: bottom + spacing.page},
+              ]}>
+              <EmptyState {...heading} />
+              {children}
+              <Button look="outlined" label={t(closeLabel)} onPress={onClose} />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+        <Toast />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  sheet: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+});

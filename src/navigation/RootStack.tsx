@@ -1,0 +1,108 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+
+import {useServices} from '../contexts/services';
+import {useSession} from '../hooks/useGuide';
+import {common, titles} from '../hooks/words/common';
+import {colors} from '../lib/theme';
+import {ContentDetail} from '../screens/ContentDetail';
+import {ContentList} from '../screens/ContentList';
+import {Favourites} from '../screens/Favourites';
+import {OtherWaste} from '../screens/OtherWaste';
+import {Profile} from '../screens/Profile';
+import {ReminderHelp} from '../screens/ReminderHelp';
+import {Settings} from '../screens/Settings';
+import {Unavailable} from '../screens/Unavailable';
+import {Welcome} from '../screens/Welcome';
+import type {StackRoutes} from '../types/routes';
+import {HEADER} from './header';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.blue,
+    background: colors.surface,
+    border: colors.hairline,
+  },
+};
+
+const TITLES = {
+  ...titles,
+  Welcome: common.appName,
+  Tabs: common.appName,
+  ContentDetail: titles.ContentList,
+  Unavailable: titles.Favourites,
+};
+
+export function RootStack(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {notifier} = useServices();
+  const {bottom} = useSafeAreaInsets();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  const hasAccepted = useStore(
+    useSession().stores.settings,
+    state => state.disclaimerAcceptedAt !== null,
+  );
+
+  useEffect(() => {
+    if (!isReady || !hasAccepted) return;
+    return notifier.onTap(kind =>
+      navigation.navigate(
+        'Tabs',
+        {screen: kind === 'reminder' ? 'Waste' : 'Home'},
+        {pop: true},
+      ),
+    );
+  }, [hasAccepted, isReady, navigation, notifier]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      onReady={() => setIsReady(true)}>
+      <Stack.Navigator
+        screenOptions={({route}) => ({
+          ...HEADER,
+          title: t(TITLES[route.name]),
+          headerBackButtonDisplayMode: 'minimal',
+          headerShown: route.name !== 'Tabs',
+          contentStyle: {paddingBottom: route.name === 'Tabs' ? 0 : bottom},
+        })}>
+        {hasAccepted ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="OtherWaste" getComponent={() => OtherWaste} />
+            <Stack.Screen
+              name="ReminderHelp"
+              getComponent={() => ReminderHelp}
+            />
+            <Stack.Screen name="ContentList" getComponent={() => ContentList} />
+            <Stack.Screen
+              name="ContentDetail"
+              getComponent={() => ContentDetail}
+            />
+            <Stack.Screen name="Unavailable" getComponent={() => Unavailable} />
+            <Stack.Screen name="Favourites" getComponent={() => Favourites} />
+            <Stack.Screen name="Profile" getComponent={() => Profile} />
+            <Stack.Screen name="Settings" getComponent={() => Settings} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" getComponent={() => Welcome} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,11 @@
+import {TITLE_FONT} from '../components/titleFont';
+import {colors} from '../lib/theme';
+
+export const HEADER = {
+  headerTintColor: colors.navy,
+  headerTitleStyle: {
+    fontFamily: TITLE_FONT,
+    fontSize: 20,
+    fontWeight: 'normal',
+  },
+} as const;

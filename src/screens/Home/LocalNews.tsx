@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ContentRow} from '../../components/ContentRow';
+import {FeedAge, FeedStatus} from '../../components/FeedStatus';
+import {useFeed} from '../../hooks/queries/feed';
+import {useNow} from '../../hooks/useGuide';
+import {useHomeTown} from '../../hooks/useHomeTown';
+import {common} from '../../hooks/words/common';
+import {activeAlerts, listContent} from '../../lib/content';
+import {WeatherCard} from './WeatherCard';
+
+const m = defineMessages({
+  latest: {id: 'home.latest', defaultMessage: 'Latest news'},
+  none: {id: 'home.none', defaultMessage: 'No news yet.'},
+  seeAll: {id: 'home.seeAll', defaultMessage: 'See all'},
+});
+
+const LATEST = 10;
+
+/** All on Home that comes from the feed. */
+export function LocalNews(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const navigation = useNavigation();
+  const {feed} = useFeed();
+  const town = useHomeTown();
+  const now = useNow();
+  if (!feed) return <FeedStatus />;
+  const latest = listContent(
+    feed.content,
+    {category: null, townId: null},
+    now,
+  ).slice(0, LATEST);
+
+  return (
+    <>
+      <FeedStatus />
+      {activeAlerts(feed.alerts, town?.id ?? null, now).map(alert => (
+        <Banner
+          key={alert.id}
+          icon="campaign"
+          title={alert.title}
+          text={alert.text}
+        />
+      ))}
+      {town ? (
+        <WeatherCard town={town} />
+      ) : (
+        <Button
+          look="outlined"
+          label={common.chooseTown}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      )}
+      <View>
+        <AppText variant="heading">{t(m.latest)}</AppText>
+        {latest.length === 0 && <AppText>{t(m.none)}</AppText>}
+        {latest.map(item => (
+          <ContentRow key={item.id} item={item} />
+        ))}
+      </View>
+      <Button
+        label={m.seeAll}
+        onPress={() => navigation.navigate('ContentList')}
+      />
+      <FeedAge />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Loading} from '../../components/EmptyState';
+import {ExternalLink} from '../../components/ExternalLink';
+import {Icon} from '../../components/Icon';
+import {layout} from '../../components/layout';
+import {useWeather} from '../../hooks/queries/weather';
+import {useNow} from '../../hooks/useGuide';
+import {common} from '../../hooks/words/common';
+import {wasteWords, weekdayName} from '../../hooks/words/waste';
+import {CREDIT_LINKS} from '../../lib/links';
+import {romeDate} from '../../lib/rome';
+import {capitalise} from '../../lib/text';
+import {colors} from '../../lib/theme';
+import {weekdayOf} from '../../lib/week';
+import type {Municipality} from '../../types/feed';
+import {skyOf} from './sky';
+
+const m = defineMessages({
+  title: {id: 'weather.title', defaultMessage: 'Weather: {town}'},
+  unavailable: {
+    id: 'weather.unavailable',
+    defaultMessage: 'Weather unavailable',
+  },
+  age: {id: 'weather.age', defaultMessage: 'Updated {hours} h ago'},
+  credit: {
+    id: 'weather.credit',
+    defaultMessage: 'Weather data by Open-Meteo.com',
+  },
+});
+
+export function WeatherCard({town}: {town: Municipality}): ReactElement {
+  const intl = useIntl();
+  const {formatMessage: t} = intl;
+  const {days, hoursOld, isLoading, retry} = useWeather(town);
+  const today = romeDate(useNow().getTime());
+  const dayName = (date: string): string =>
+    date === today
+      ? t(wasteWords.today)
+      : capitalise(weekdayName(intl, weekdayOf(new Date(`${date}T12:00`))));
+
+  return (
+    <View style={layout.card}>
+      <AppText variant="heading">{t(m.title, {town: town.name})}</AppText>
+      {days.map(({date, code, tMin, tMax}) => (
+        <View key={date} accessible style={layout.row}>
+          <Icon name={skyOf(code).icon} color={colors.blue} />
+          <View style={layout.fill}>
+            <AppText>{dayName(date)}</AppText>
+            <AppText variant="small">{t(skyOf(code).words)}</AppText>
+          </View>
+          <AppText
+            variant="strong"
+            style={
+              layout.shrink
+            }>{`${Math.round(tMin)}° / ${Math.round(tMax)}°`}</AppText>
+        </View>
+      ))}
+      {days.length > 0 ? (
+        <>
+          {hoursOld > 0 && (
+            <AppText variant="small">{t(m.age, {hours: hoursOld})}</AppText>
+          )}
+          <ExternalLink label={t(m.credit)} url={CREDIT_LINKS.openMeteo} />
+        </>
+      ) : isLoading ? (
+        <Loading />
+      ) : (
+        <>
+          <AppText>{t(m.unavailable)}</AppText>
+          <Button look="outlined" label={common.retry} onPress={retry} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {useHandOff} from '../../hooks/useHandOff';
+import type {LocationProblem} from '../../hooks/usePosition';
+import {common} from '../../hooks/words/common';
+
+const m = defineMessages({
+  off: {
+    id: 'location.off',
+    defaultMessage: 'Location off — showing area centre',
+  },
+  noFix: {
+    id: 'location.noFix',
+    defaultMessage: 'Position not found yet — showing area centre',
+  },
+});
+
+export function LocationBanner({
+  problem,
+}: {
+  problem: LocationProblem;
+}): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {openSettings} = useHandOff();
+  return (
+    <Banner icon="location-off" text={t(problem === 'noFix' ? m.noFix : m.off)}>
+      {openSettings && problem !== 'noFix' && (
+        <Button
+          look="outlined"
+          label={common.settings}
+          onPress={() =>
+            openSettings(problem === 'denied' ? 'app' : 'location')
+          }
+        />
+      )}
+    </Banner>
+  );
+}

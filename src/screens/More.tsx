@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {ListRow} from '../components/ListRow';
+import {Page} from '../components/Page';
+import {useSession} from '../hooks/useGuide';
+import {titles} from '../hooks/words/common';
+
+export function More(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {navigate} = useNavigation();
+  const {displayName} = useStore(useSession().stores.profile);
+  return (
+    <Page>
+      <View>
+        <ListRow
+          icon="star-border"
+          title={t(titles.Favourites)}
+          onPress={() => navigate('Favourites')}
+        />
+        <ListRow
+          icon="person-outline"
+          title={t(titles.Profile)}
+          details={[displayName]}
+          onPress={() => navigate('Profile')}
+        />
+        <ListRow
+          icon="settings"
+          title={t(titles.Settings)}
+          onPress={() => navigate('Settings')}
+        />
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,90 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {View} from 'react-native';
+
+import {AppText} from '../components/AppText';
+import {Button} from '../components/Button';
+import {layout} from '../components/layout';
+import {ListRow} from '../components/ListRow';
+import {Page} from '../components/Page';
+import {TextField} from '../components/TextField';
+import {useDraftActions, useDraftPlan} from '../hooks/useWasteDraft';
+import {common} from '../hooks/words/common';
+import {collectionTitle, wasteName} from '../hooks/words/waste';
+import {
+  labelsUsed,
+  MAX_LABEL_LENGTH,
+  readLabel,
+  type LabelProblem,
+} from '../lib/wasteLabels';
+import type {StackProps} from '../types/routes';
+
+const m = defineMessages({
+  label: {id: 'otherWaste.label', defaultMessage: 'What is collected?'},
+  add: {id: 'otherWaste.add', defaultMessage: 'Add'},
+  used: {id: 'otherWaste.used', defaultMessage: 'Already used'},
+  empty: {
+    id: 'otherWaste.empty',
+    defaultMessage: 'Write a name, such as “Nappies”.',
+  },
+  duplicate: {
+    id: 'otherWaste.duplicate',
+    defaultMessage: 'This day already has that.',
+  },
+});
+
+export function OtherWaste({
+  route,
+  navigation,
+}: StackProps<'OtherWaste'>): ReactElement {
+  const {weekday} = route.params;
+  const intl = useIntl();
+  const {formatMessage: t} = intl;
+  const {entries} = useDraftPlan();
+  const {toggle} = useDraftActions();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<LabelProblem>();
+  const [used] = useState(() => labelsUsed(entries));
+
+  function add(label: string): void {
+    const result = readLabel(label, weekday, entries, wasteType =>
+      wasteName(intl, {wasteType}),
+    );
+    if (typeof result === 'string') return setProblem(result);
+    toggle(weekday, result);
+    navigation.goBack();
+  }
+
+  return (
+    <Page>
+      <AppText variant="heading">{collectionTitle(intl, weekday)}</AppText>
+      <TextField
+        autoFocus
+        label={t(m.label)}
+        value={typed}
+        error={
+          problem &&
+          t(problem === 'tooLong' ? common.tooLong : m[problem], {
+            max: MAX_LABEL_LENGTH,
+          })
+        }
+        onChangeText={setTyped}
+        onSubmitEditing={() => add(typed)}
+      />
+      <Button label={m.add} onPress={() => add(typed)} />
+      {used.length > 0 && (
+        <View style={layout.stack}>
+          <AppText variant="strong">{t(m.used)}</AppText>
+          {used.map(label => (
+            <ListRow
+              key={label}
+              icon="label"
+              title={label}
+              onPress={() => add(label)}
+            />
+          ))}
+        </View>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,142 @@
+import {Image} from 'expo-image';
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+import {useStore} from 'zustand';
+
+import {Banner} from '../components/Banner';
+import {Button} from '../components/Button';
+import {Icon} from '../components/Icon';
+import {Page} from '../components/Page';
+import {Sheet} from '../components/Sheet';
+import {TextField} from '../components/TextField';
+import {useServices} from '../contexts/services';
+import {useFeedback} from '../hooks/useFeedback';
+import {useSession} from '../hooks/useGuide';
+import {useHandOff} from '../hooks/useHandOff';
+import {useApplyPhoto} from '../hooks/useProfilePhoto';
+import {common} from '../hooks/words/common';
+import {tidyLine} from '../lib/text';
+import {colors} from '../lib/theme';
+
+const m = defineMessages({
+  name: {id: 'profile.name', defaultMessage: 'Display name (optional)'},
+  photo: {id: 'profile.photo', defaultMessage: 'Profile photo'},
+  change: {id: 'profile.change', defaultMessage: 'Change photo'},
+  stays: {
+    id: 'profile.stays',
+    defaultMessage: 'The photo stays on this device.',
+  },
+  camera: {id: 'profile.camera', defaultMessage: 'Camera'},
+  gallery: {id: 'profile.gallery', defaultMessage: 'Gallery'},
+  denied: {
+    id: 'profile.denied',
+    defaultMessage: 'To take a photo, allow the camera in Settings.',
+  },
+});
+
+const MAX_NAME_LENGTH = 40;
+const fits = (name: string): boolean =>
+  countGraphemes(tidyLine(name)) <= MAX_NAME_LENGTH;
+
+export function Profile(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {photos} = useServices();
+  const {profile} = useSession().stores;
+  const {displayName, photoUri} = useStore(profile);
+  const {checkSaved} = useFeedback();
+  const {openSettings} = useHandOff();
+  const applyPhoto = useApplyPhoto();
+  const [name, setName] = useState(displayName);
+  const [step, setStep] = useState<'choosing' | 'denied'>();
+
+  function rename(typed: string): void {
+    setName(typed);
+    if (fits(typed)) checkSaved(profile.save({displayName: tidyLine(typed)}));
+  }
+
+  // The sheet stays open meanwhile: iOS cannot show the picker over one that is closing.
+  async function change(
+    outcome: Parameters<typeof applyPhoto>[0],
+  ): Promise<void> {
+    setStep((await applyPhoto(outcome)) ? 'denied' : undefined);
+  }
+
+  return (
+    <Page>
+      <TextField
+        label={t(m.name)}
+        value={name}
+        onChangeText={rename}
+        error={
+          fits(name) ? undefined : t(common.tooLong, {max: MAX_NAME_LENGTH})
+        }
+      />
+      <View style={styles.portrait}>
+        {photoUri ? (
+          <Image
+            accessibilityLabel={t(m.photo)}
+            source={{uri: photos.address(photoUri)}}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="person" size={72} color={colors.blue} />
+        )}
+      </View>
+      <Button
+        look="outlined"
+        label={m.change}
+        onPress={() => setStep('choosing')}
+      />
+      {step === 'denied' && (
+        <Banner text={t(m.denied)}>
+          {openSettings && (
+            <Button
+              label={common.openSettings}
+              onPress={() => openSettings('app')}
+            />
+          )}
+        </Banner>
+      )}
+      {step === 'choosing' && (
+        <Sheet
+          icon="photo-camera"
+          title={t(m.change)}
+          text={t(m.stays)}
+          closeLabel={common.cancel}
+          onClose={() => setStep(undefined)}>
+          <Button
+            label={m.camera}
+            onPress={() => change(photos.pick('camera'))}
+          />
+          <Button
+            label={m.gallery}
+            onPress={() => change(photos.pick('gallery'))}
+          />
+          {photoUri ? (
+            <Button
+              look="destructive"
+              label={common.remove}
+              onPress={() => change({photoUri: null})}
+            />
+          ) : null}
+        </Sheet>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: {
+    width: 144,
+    height: 144,
+    borderRadius: 72,
+    overflow: 'hidden',
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.paleBlue,
+  },
+});

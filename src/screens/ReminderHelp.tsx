@@ -1,0 +1,92 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl, type MessageDescriptor} from 'react-intl';
+import {View} from 'react-native';
+
+import {AppText} from '../components/AppText';
+import {Button} from '../components/Button';
+import {layout} from '../components/layout';
+import {Page} from '../components/Page';
+import {useServices} from '../contexts/services';
+import {useHandOff} from '../hooks/useHandOff';
+import {common} from '../hooks/words/common';
+import {wasteWords} from '../hooks/words/waste';
+import type {HelpTopic, SettingsPage} from '../services/device/types';
+
+const m = defineMessages({
+  unusedApps: {id: 'help.unusedApps', defaultMessage: 'Unused apps'},
+  unusedAppsText: {
+    id: 'help.unusedAppsText',
+    defaultMessage:
+      'Android pauses an app left unopened for months. Switch off “Pause app activity if unused”.',
+  },
+  exactAlarms: {id: 'help.exactAlarms', defaultMessage: 'Exact time'},
+  exactAlarmsText: {
+    id: 'help.exactAlarmsText',
+    defaultMessage:
+      'A reminder can be an hour late unless you allow “Alarms and reminders”. Then come back here.',
+  },
+  battery: {id: 'help.battery', defaultMessage: 'Battery limits'},
+  batteryText: {
+    id: 'help.batteryText',
+    defaultMessage:
+      'Battery saving can stop reminders. Find this app in the list and choose “Don’t optimise” or “Unrestricted”.',
+  },
+  focus: {id: 'help.focus', defaultMessage: 'Focus'},
+  focusText: {
+    id: 'help.focusText',
+    defaultMessage:
+      'A Focus silences reminders. In Settings, go back to Focus and add this app to those allowed.',
+  },
+  summary: {id: 'help.summary', defaultMessage: 'Scheduled Summary'},
+  summaryText: {
+    id: 'help.summaryText',
+    defaultMessage:
+      'The summary holds reminders until later. Under Notifications, choose “Immediate Delivery”.',
+  },
+  openTab: {id: 'help.openTab', defaultMessage: 'Keep this tab open'},
+  openTabText: {
+    id: 'help.openTabText',
+    defaultMessage:
+      'A closed or sleeping tab cannot remind you. The phone app has no such limit.',
+  },
+});
+
+const TOPICS: Record<
+  HelpTopic,
+  [MessageDescriptor, MessageDescriptor, SettingsPage]
+> = {
+  unusedApps: [m.unusedApps, m.unusedAppsText, 'app'],
+  exactAlarms: [m.exactAlarms, m.exactAlarmsText, 'exactAlarms'],
+  battery: [m.battery, m.batteryText, 'battery'],
+  focus: [m.focus, m.focusText, 'app'],
+  scheduledSummary: [m.summary, m.summaryText, 'notifications'],
+  openTab: [m.openTab, m.openTabText, 'app'],
+};
+
+export function ReminderHelp(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {helpTopics} = useServices().device;
+  const {openSettings} = useHandOff();
+  return (
+    <Page tabIndex={0}>
+      <AppText variant="title">{t(wasteWords.help)}</AppText>
+      {helpTopics.map(topic => {
+        const [title, text, page] = TOPICS[topic];
+        return (
+          <View key={topic} style={layout.card}>
+            <AppText variant="heading">{t(title)}</AppText>
+            <AppText>{t(text)}</AppText>
+            {openSettings && (
+              <Button
+                look="outlined"
+                label={common.openSettings}
+                aria-label={`${t(common.openSettings)}: ${t(title)}`}
+                onPress={() => openSettings(page)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AccessBanner} from '../../components/AccessBanner';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {FeedStatus} from '../../components/FeedStatus';
+import {HomeTownSheet} from '../../components/HomeTownSheet';
+import {layout} from '../../components/layout';
+import {ListRow} from '../../components/ListRow';
+import {Page} from '../../components/Page';
+import {Sheet} from '../../components/Sheet';
+import {SwitchRow} from '../../components/SwitchRow';
+import {useFeed} from '../../hooks/queries/feed';
+import {useFeedback} from '../../hooks/useFeedback';
+import {useGuide, useSession} from '../../hooks/useGuide';
+import {useHandOff} from '../../hooks/useHandOff';
+import {useHomeTown} from '../../hooks/useHomeTown';
+import {common} from '../../hooks/words/common';
+import {colors} from '../../lib/theme';
+import {About} from './About';
+
+const m = defineMessages({
+  town: {id: 'settings.town', defaultMessage: 'Home municipality'},
+  alerts: {id: 'settings.alerts', defaultMessage: 'Civic alerts'},
+  alertsText: {
+    id: 'settings.alertsText',
+    defaultMessage:
+      'Alerts arrive only when the app is open and refreshes. They do not replace official warnings, for earthquakes or anything else.',
+  },
+  share: {id: 'settings.share', defaultMessage: 'Share the app'},
+  pitch: {
+    id: 'settings.pitch',
+    defaultMessage:
+      'An unofficial guide to the Giugliano, Pozzuoli and Aversa areas, with waste reminders.',
+  },
+  erase: {id: 'settings.erase', defaultMessage: 'Delete all my data'},
+  eraseText: {
+    id: 'settings.eraseText',
+    defaultMessage:
+      'Your calendar, reminders, favourites and profile will be deleted. This cannot be undone.',
+  },
+  confirm: {id: 'settings.confirm', defaultMessage: 'Delete'},
+});
+
+export function Settings(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {services, eraseEverything} = useGuide();
+  const {stores, permission} = useSession();
+  const {alertsEnabled} = useStore(stores.settings);
+  const problem = useStore(permission.problems).alert;
+  const {feed} = useFeed();
+  const town = useHomeTown();
+  const {checkSaved, watch} = useFeedback();
+  const {share} = useHandOff();
+  const [sheet, setSheet] = useState<'town' | 'erase'>();
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <Page>
+      <FeedStatus />
+      {feed && (
+        <ListRow
+          icon="location-city"
+          title={t(m.town)}
+          details={[town?.name ?? t(common.chooseTown)]}
+          onPress={() => setSheet('town')}
+        />
+      )}
+      <View style={layout.stack}>
+        <SwitchRow
+          label={t(m.alerts)}
+          isOn={alertsEnabled}
+          onChange={isOn =>
+            checkSaved(stores.settings.save({alertsEnabled: isOn}))
+          }
+        />
+        <AppText variant="small">{t(m.alertsText)}</AppText>
+        {alertsEnabled && problem && (
+          <AccessBanner kind="alert" problem={problem} />
+        )}
+      </View>
+      <View>
+        <ListRow
+          icon="share"
+          title={t(m.share)}
+          onPress={() => share(t(common.appName), t(m.pitch), services.appUrl)}
+        />
+        <ListRow
+          icon="delete-forever"
+          tint={colors.red}
+          title={t(m.erase)}
+          onPress={() => setSheet('erase')}
+        />
+      </View>
+      <About />
+      {sheet === 'town' && <HomeTownSheet onClose={close} />}
+      {sheet === 'erase' && (
+        <Sheet
+          icon="delete-forever"
+          title={t(m.erase)}
+          text={t(m.eraseText)}
+          closeLabel={common.cancel}
+          onClose={close}>
+          <Button
+            look="destructive"
+            label={m.confirm}
+            onPress={() => watch(eraseEverything())}
+          />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

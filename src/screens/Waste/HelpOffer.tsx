@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+
+import {Button} from '../../components/Button';
+import {Sheet} from '../../components/Sheet';
+import {useServices} from '../../contexts/services';
+import {useSession} from '../../hooks/useGuide';
+import {useReminderProblem} from '../../hooks/useReminderProblem';
+
+const m = defineMessages({
+  title: {id: 'helpOffer.title', defaultMessage: 'Keep your reminders coming'},
+  text: {
+    id: 'helpOffer.text',
+    defaultMessage:
+      'Android can delay or pause an app that you rarely open. Three settings prevent it.',
+  },
+  show: {id: 'helpOffer.show', defaultMessage: 'Show me'},
+  later: {id: 'helpOffer.later', defaultMessage: 'Not now'},
+});
+
+/** Offered once, when reminders first work, on a phone that pauses unused apps. */
+export function HelpOffer(): ReactElement | null {
+  const {formatMessage: t} = useIntl();
+  const navigation = useNavigation();
+  const {prompts, calendar} = useSession().stores;
+  const {isHelpOffered} = useStore(prompts);
+  const isScheduled = useStore(calendar).notificationIds.length > 0;
+  const problem = useReminderProblem();
+  const isAtRisk = useServices().device.helpTopics.includes('unusedApps');
+  if (!isAtRisk || isHelpOffered || !isScheduled || problem) return null;
+
+  const close = (): void => prompts.hold({isHelpOffered: true});
+  function show(): void {
+    close();
+    navigation.navigate('ReminderHelp');
+  }
+  return (
+    <Sheet
+      icon="notifications-active"
+      title={t(m.title)}
+      text={t(m.text)}
+      closeLabel={m.later}
+      onClose={close}>
+      <Button label={m.show} onPress={show} />
+    </Sheet>
+  );
+}

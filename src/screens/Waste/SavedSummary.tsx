@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {useStore} from 'zustand';
+
+import {Banner} from '../../components/Banner';
+import {useNow, useSession} from '../../hooks/useGuide';
+import {useReminderProblem} from '../../hooks/useReminderProblem';
+import {reminderText, wasteWords, weekdayName} from '../../hooks/words/waste';
+import {nextReminder} from '../../lib/collections';
+
+const m = defineMessages({
+  next: {
+    id: 'savedSummary.next',
+    defaultMessage: 'Next reminder: {weekday} {date} at {time}, “{body}”',
+  },
+});
+
+/** What the saved calendar will do next. It promises no reminder that cannot arrive. */
+export function SavedSummary({
+  isJustSaved,
+}: {
+  isJustSaved: boolean;
+}): ReactElement | null {
+  const intl = useIntl();
+  const {formatMessage: t} = intl;
+  const calendar = useStore(useSession().stores.calendar);
+  const next = nextReminder(calendar, useNow());
+  const problem = useReminderProblem();
+  const promise =
+    next && !problem
+      ? t(m.next, {
+          weekday: weekdayName(intl, next.remindOn),
+          date: intl.formatDate(next.at, {day: 'numeric', month: 'long'}),
+          time: calendar.time,
+          body: reminderText(intl, next).body,
+        })
+      : undefined;
+  const text = calendar.enabled ? promise : t(wasteWords.switchedOff);
+  if (isJustSaved)
+    return <Banner tone="success" title={t(wasteWords.saved)} text={text} />;
+  return text ? (
+    <Banner tone="info" icon="notifications-none" text={text} />
+  ) : null;
+}

@@ -1,0 +1,166 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {layout} from '../../components/layout';
+import {ListRow} from '../../components/ListRow';
+import {Page} from '../../components/Page';
+import {ReminderWarning} from '../../components/ReminderWarning';
+import {SwitchRow} from '../../components/SwitchRow';
+import {TimeField} from '../../components/TimeField';
+import {useServices} from '../../contexts/services';
+import {useFeedback} from '../../hooks/useFeedback';
+import {useGuide, useSession} from '../../hooks/useGuide';
+import {
+  useDraftActions,
+  useDraftPlan,
+  useHasUnsavedEdits,
+} from '../../hooks/useWasteDraft';
+import {wasteWords} from '../../hooks/words/waste';
+import {colors} from '../../lib/theme';
+import {entriesOn} from '../../lib/wasteEntries';
+import {WEEKDAYS} from '../../types/waste';
+import {DayRow} from './DayRow';
+import {HelpOffer} from './HelpOffer';
+import {SavedSummary} from './SavedSummary';
+
+const m = defineMessages({
+  empty: {
+    id: 'waste.empty',
+    defaultMessage: 'Add the days your waste is collected.',
+  },
+  hint: {
+    id: 'waste.hint',
+    defaultMessage:
+      'Mark the day it is collected, not the evening you put the bin out. The reminder comes the evening before.',
+  },
+  reminders: {id: 'waste.reminders', defaultMessage: 'Reminders'},
+  time: {id: 'waste.time', defaultMessage: 'Reminder time'},
+  save: {id: 'waste.save', defaultMessage: 'Save'},
+  discard: {id: 'waste.discard', defaultMessage: 'Discard'},
+  test: {id: 'waste.test', defaultMessage: 'Send a test reminder'},
+  testSent: {id: 'waste.testSent', defaultMessage: 'Test reminder sent.'},
+  testBlocked: {
+    id: 'waste.testBlocked',
+    defaultMessage:
+      'The test could not be shown. Allow this app’s notifications in Settings.',
+  },
+  openTab: {
+    id: 'waste.openTab',
+    defaultMessage:
+      'In a browser, reminders arrive only while this tab is open.',
+  },
+});
+
+export function Waste(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const navigation = useNavigation();
+  const {state} = useGuide();
+  const {reminders} = useSession();
+  const {helpTopics} = useServices().device;
+  const {say, checkSaved} = useFeedback();
+  const plan = useDraftPlan();
+  const isUnsaved = useHasUnsavedEdits();
+  const {change, discard} = useDraftActions();
+  const [phase, setPhase] = useState<'idle' | 'saving' | 'saved'>('idle');
+  const page = useRef<ScrollView>(null);
+  if (isUnsaved && phase === 'saved') setPhase('idle');
+
+  async function save(): Promise<void> {
+    setPhase('saving');
+    const isSaved = checkSaved(await reminders.save(plan));
+    setPhase(isSaved ? 'saved' : 'idle');
+    if (!isSaved) return;
+    state.setState({now: new Date(), attendedAt: new Date()});
+    page.current?.scrollTo({y: 0, animated: false});
+    AccessibilityInfo.announceForAccessibility(t(wasteWords.saved));
+  }
+
+  const dock = (
+    <>
+      {isUnsaved && (
+        <AppText variant="small" color={colors.amber} style={layout.centred}>
+          {t(wasteWords.unsaved)}
+        </AppText>
+      )}
+      <View style={layout.wrap}>
+        {isUnsaved && (
+          <Button look="outlined" label={m.discard} onPress={discard} />
+        )}
+        <Button label={m.save} onPress={save} style={styles.grow} />
+      </View>
+    </>
+  );
+
+  return (
+    <Page ref={page} dock={dock}>
+      {phase !== 'saving' && (
+        <>
+          <SavedSummary isJustSaved={phase === 'saved'} />
+          <ReminderWarning />
+          <HelpOffer />
+        </>
+      )}
+      <View style={layout.stack}>
+        <AppText variant="strong">{t(m.empty)}</AppText>
+        <AppText variant="small">{t(m.hint)}</AppText>
+      </View>
+      {WEEKDAYS.map(weekday => (
+        <DayRow
+          key={weekday}
+          weekday={weekday}
+          entries={entriesOn(plan.entries, weekday)}
+          time={plan.enabled ? plan.time : undefined}
+        />
+      ))}
+      <View style={layout.card}>
+        <SwitchRow
+          label={t(m.reminders)}
+          isOn={plan.enabled}
+          onChange={enabled => change({enabled})}
+        />
+        <View style={[layout.wrap, styles.time]}>
+          <AppText variant="strong" style={layout.shrink}>
+            {t(m.time)}
+          </AppText>
+          <TimeField
+            label={t(m.time)}
+            time={plan.time}
+            onChange={time => change({time})}
+          />
+        </View>
+      </View>
+      {helpTopics.includes('openTab') && (
+        <Banner tone="info" text={t(m.openTab)} />
+      )}
+      <View>
+        <ListRow
+          icon="notifications-active"
+          title={t(m.test)}
+          onPress={async () =>
+            say((await reminders.sendTest()) ? m.testSent : m.testBlocked)
+          }
+        />
+        <ListRow
+          icon="help-outline"
+          title={t(wasteWords.help)}
+          onPress={() => navigation.navigate('ReminderHelp')}
+        />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: {flexGrow: 1},
+  time: {alignItems: 'center', justifyContent: 'space-between'},
+});

@@ -1,0 +1,52 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {AppText} from '../components/AppText';
+import {Button} from '../components/Button';
+import {EmptyState} from '../components/EmptyState';
+import {FeedStatus} from '../components/FeedStatus';
+import {Page} from '../components/Page';
+import {TownList} from '../components/TownList';
+import {useFeed} from '../hooks/queries/feed';
+import {useFeedback} from '../hooks/useFeedback';
+import {useSession} from '../hooks/useGuide';
+import {common} from '../hooks/words/common';
+
+const m = defineMessages({
+  continue: {id: 'welcome.continue', defaultMessage: 'Continue'},
+});
+
+export function Welcome(): ReactElement {
+  const {formatMessage: t} = useIntl();
+  const {settings} = useSession().stores;
+  const {checkSaved, say} = useFeedback();
+  const {feed} = useFeed();
+  const [townId, setTownId] = useState<string | null>(null);
+
+  function proceed(): void {
+    // With no feed there is no town to choose: it is asked for once the feed arrives.
+    if (feed && !townId) return say(common.chooseTown);
+    checkSaved(
+      settings.save({
+        homeMunicipalityId: townId,
+        disclaimerAcceptedAt: new Date().toISOString(),
+      }),
+    );
+  }
+
+  return (
+    <Page dock={<Button label={m.continue} onPress={proceed} />}>
+      <EmptyState icon="info-outline" text={t(common.disclaimer)} />
+      <AppText variant="heading">{t(common.chooseTown)}</AppText>
+      {feed ? (
+        <TownList
+          label={t(common.chooseTown)}
+          townId={townId}
+          onChoose={setTownId}
+        />
+      ) : (
+        <FeedStatus />
+      )}
+    </Page>
+  );
+}
