@@ -40,7 +40,7 @@ export function createGuide(services: Services): Guide {
   let minuteTimer: ReturnType<typeof setTimeout> | undefined;
 
   const newSession = (): Session =>
-    openSession(services, queue, () => state.getState().intl);
+    openSession(services, queue, () => state.getState().intl, attend);
 
   const state: StoreApi<GuideState> = createStore<GuideState>(() => ({
     session: newSession(),
@@ -62,6 +62,11 @@ export function createGuide(services: Services): Guide {
     minuteTimer = setTimeout(tickEachMinute, MINUTE - (Date.now() % MINUTE));
   }
 
+  function attend(): void {
+    tickEachMinute();
+    state.setState({attendedAt: new Date()});
+  }
+
   function takeNewLanguage(): boolean {
     if (language === environment.language()) return false;
     language = environment.language();
@@ -72,8 +77,7 @@ export function createGuide(services: Services): Guide {
   function setActive(isActive: boolean): void {
     state.setState({isActive});
     if (isActive) {
-      tickEachMinute();
-      state.setState({attendedAt: new Date()});
+      attend();
       takeNewLanguage();
       void repair();
     }

@@ -25,6 +25,7 @@ export function openSession(
   {storage, notifier}: Services,
   queue: Mutex,
   intl: () => IntlShape,
+  onCalendarSaved: () => void,
 ): Session {
   const shelves = storage.open();
   const stores = openStores(shelves.records);
@@ -40,7 +41,7 @@ export function openSession(
     shelves,
     stores,
     permission,
-    reminders: createReminders(tools, permission),
+    reminders: createReminders(tools, permission, onCalendarSaved),
     notifyAlerts: alerts => notifyAlerts(tools, alerts),
     queryClient: new QueryClient({
       defaultOptions: {

@@ -35,6 +35,7 @@ export type Reminders = {
 export function createReminders(
   {notifier, stores: {calendar, draft}, intl, inTurn}: NotificationTools,
   permission: Permission,
+  onSaved: () => void,
 ): Reminders {
   const health = createStore(() => ({hasFailed: false}));
 
@@ -107,6 +108,7 @@ export function createReminders(
       draft.hold({plan: null});
       if (remindersFor(plan).length > 0) await ask();
       await inTurn(() => matchPhone(true));
+      onSaved();
       return true;
     },
 
