@@ -1,0 +1,128 @@
+import {installPhone} from './phone/nativeModules';
+
+import {createGuide, type Guide} from '../../src/hooks/session/createGuide';
+import type {Session} from '../../src/hooks/session/openSession';
+import type {Services} from '../../src/services';
+import {createNotifier} from '../../src/services/notifier/createNotifier';
+import type {Storage} from '../../src/services/storage';
+import type {WastePlan} from '../../src/types/waste';
+import type {Phone} from './phone/phone';
+import {settle} from './phone/process';
+
+function storageOn({disk, process}: Phone): Storage {
+  return {
+    open() {
+      let isWiped = false;
+      const shelf = (name: string) => ({
+        read: (key: string) => disk.get(`${name}/${key}`),
+        write(key: string, value: string) {
+          if (isWiped || !process.step()) return false;
+          disk.set(`${name}/${key}`, value);
+          return true;
+        },
+      });
+      return {
+        records: shelf('records'),
+        caches: shelf('caches'),
+        isWiped: () => isWiped,
+        wipe() {
+          isWiped = true;
+          if (process.step()) disk.clear();
+        },
+      };
+    },
+  };
+}
+
+/** The real app without its screens, installed on a simulated phone. */
+export class App {
+  guide!: Guide;
+  private setActive: (isActive: boolean) => void = () => {};
+
+  constructor(readonly phone: Phone) {}
+
+  get session(): Session {
+    return this.guide.state.getState().session;
+  }
+
+  get plan(): WastePlan {
+    const {entries, enabled, time} = this.session.stores.calendar.getState();
+    return {entries, enabled, time};
+  }
+
+  get accessProblem() {
+    return this.session.permission.problems.getState().reminder;
+  }
+
+  get hasFailed(): boolean {
+    return this.session.reminders.health.getState().hasFailed;
+  }
+
+  /** Launches the app, or brings it to the foreground if it is running. */
+  async open(): Promise<void> {
+    if (this.phone.process.isAlive) {
+      this.phone.process.isInForeground = true;
+      this.setActive(true);
+    } else {
+      this.launch();
+    }
+    await settle();
+  }
+
+  /** Returns at once, with the launch's work still to come. */
+  launch(): void {
+    // Clearing Jest's timers also resets its clock.
+    const now = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+    this.phone.startProcess();
+    const services: Partial<Record<keyof Services, unknown>> = {
+      storage: storageOn(this.phone),
+      notifier: createNotifier(),
+      photos: {clearImageCaches: async () => {}, keepOnly: async () => {}},
+      environment: {
+        language: () => this.phone.language,
+        onOnlineChange: () => () => {},
+        onActiveChange: (listener: (isActive: boolean) => void) => {
+          this.setActive = listener;
+          return () => {};
+        },
+      },
+    };
+    this.guide = createGuide(services as Services);
+    this.guide.start();
+  }
+
+  leave(): void {
+    this.phone.process.isInForeground = false;
+    if (this.phone.process.isAlive) this.setActive(false);
+  }
+
+  /** Does not wait on the save itself, which never ends if the app dies. */
+  async save(plan: WastePlan): Promise<void> {
+    void this.session.reminders.save(plan);
+    await settle();
+  }
+
+  /** Saves `second` once the save of `first` has taken `steps` steps, or has ended. */
+  async saveOverlapping(first: WastePlan, second: WastePlan, steps: number) {
+    let interrupt = () => {};
+    const interrupted = new Promise<void>(resolve => (interrupt = resolve));
+    this.phone.process.after(steps, interrupt);
+    await Promise.race([this.save(first), interrupted]);
+    await this.save(second);
+  }
+
+  async erase(): Promise<void> {
+    void this.guide.eraseEverything();
+    await settle();
+  }
+}
+
+/** A fresh install, opened in Rome; by default at noon on Wednesday 6 January 2027. */
+export async function install(now = '2027-01-06T12:00') {
+  const phone = installPhone(now);
+  const app = new App(phone);
+  await app.open();
+  return {phone, app};
+}
