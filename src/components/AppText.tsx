@@ -16,6 +16,8 @@ export function AppText({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
+      // Any larger and "Indifferenziato" would break across lines on a small phone.
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : undefined}
       style={[styles[variant], color ? {color} : null, style]}
       {...rest}
     />

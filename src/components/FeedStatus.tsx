@@ -13,13 +13,20 @@ import {Button} from './Button';
 import {EmptyState, Loading} from './EmptyState';
 
 const m = defineMessages({
-  offline: {
-    id: 'feed.offline',
-    defaultMessage: 'Offline — last updated {time}',
-  },
   connect: {
     id: 'feed.connect',
     defaultMessage: 'Connect to load local information',
+  },
+});
+
+const phrases = defineMessages<{
+  offline: {time: string};
+  builtIn: {date: string};
+  updated: {time: string};
+}>({
+  offline: {
+    id: 'feed.offline',
+    defaultMessage: 'Offline — last updated {time}',
   },
   builtIn: {
     id: 'feed.builtIn',
@@ -49,7 +56,9 @@ export function FeedStatus(): ReactElement | null {
   return (
     <Banner
       icon="cloud-off"
-      text={intl.formatMessage(m.offline, {time: phoneMoment(intl, fetchedAt)})}
+      text={intl.formatMessage(phrases.offline, {
+        time: phoneMoment(intl, fetchedAt),
+      })}
     />
   );
 }
@@ -64,10 +73,12 @@ export function FeedAge(): ReactElement | null {
   return (
     <AppText variant="small">
       {isBuiltIn
-        ? intl.formatMessage(m.builtIn, {
+        ? intl.formatMessage(phrases.builtIn, {
             date: 'iso' in made ? feedDate(intl, made.iso) : feed.feedVersion,
           })
-        : intl.formatMessage(m.updated, {time: phoneMoment(intl, fetchedAt)})}
+        : intl.formatMessage(phrases.updated, {
+            time: phoneMoment(intl, fetchedAt),
+          })}
     </AppText>
   );
 }

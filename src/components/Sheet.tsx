@@ -1,4 +1,7 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import type {ReactElement, ReactNode} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
@@ -21,6 +24,11 @@ type Props = {
   onClose: () => void;
   children?: ReactNode;
 };
+
+/** The library's own announces itself to a screen reader, in English. */
+function Backing({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.sheet]} />;
+}
 
 /**
  * Open for as long as it is rendered. The modal gives it the back button and
@@ -53,9 +61,7 @@ export function Sheet({
           animateOnMount={false}
           enableContentPanningGesture={false}
           handleComponent={null}
-          backgroundComponent={({style}) => (
-            <View style={[style, styles.sheet]} />
-          )}
+          backgroundComponent={Backing}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}>

@@ -43,6 +43,7 @@ const TITLES = {
   Welcome: common.appName,
   Tabs: common.appName,
   ContentDetail: titles.ContentList,
+  Settings: common.settings,
   Unavailable: titles.Favourites,
 };
 

@@ -12,7 +12,7 @@ import {Page} from '../components/Page';
 import {StarButton} from '../components/StarButton';
 import {useFeed} from '../hooks/queries/feed';
 import {useHandOff} from '../hooks/useHandOff';
-import {common} from '../hooks/words/common';
+import {common, commonPhrases} from '../hooks/words/common';
 import {contentWhen} from '../hooks/words/content';
 import type {StackProps} from '../types/routes';
 import {Unavailable} from './Unavailable';
@@ -60,7 +60,9 @@ export function ContentDetail({
       </View>
       <AppText selectable>{item.body}</AppText>
       <ExternalLink
-        label={intl.formatMessage(common.source, {name: item.sourceName})}
+        label={intl.formatMessage(commonPhrases.source, {
+          name: item.sourceName,
+        })}
         url={item.sourceUrl}
       />
       <View style={layout.stack}>

@@ -9,7 +9,7 @@ import {ListRow} from '../components/ListRow';
 import {Page} from '../components/Page';
 import {TextField} from '../components/TextField';
 import {useDraftActions, useDraftPlan} from '../hooks/useWasteDraft';
-import {common} from '../hooks/words/common';
+import {commonPhrases} from '../hooks/words/common';
 import {collectionTitle, wasteName} from '../hooks/words/waste';
 import {
   labelsUsed,
@@ -63,10 +63,9 @@ export function OtherWaste({
         label={t(m.label)}
         value={typed}
         error={
-          problem &&
-          t(problem === 'tooLong' ? common.tooLong : m[problem], {
-            max: MAX_LABEL_LENGTH,
-          })
+          problem === 'tooLong'
+            ? t(commonPhrases.tooLong, {max: MAX_LABEL_LENGTH})
+            : problem && t(m[problem])
         }
         onChangeText={setTyped}
         onSubmitEditing={() => add(typed)}

@@ -16,7 +16,7 @@ import {useFeedback} from '../hooks/useFeedback';
 import {useSession} from '../hooks/useGuide';
 import {useHandOff} from '../hooks/useHandOff';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
-import {common} from '../hooks/words/common';
+import {common, commonPhrases} from '../hooks/words/common';
 import {tidyLine} from '../lib/text';
 import {colors} from '../lib/theme';
 
@@ -70,7 +70,9 @@ export function Profile(): ReactElement {
         value={name}
         onChangeText={rename}
         error={
-          fits(name) ? undefined : t(common.tooLong, {max: MAX_NAME_LENGTH})
+          fits(name)
+            ? undefined
+            : t(commonPhrases.tooLong, {max: MAX_NAME_LENGTH})
         }
       />
       <View style={styles.portrait}>

@@ -69,7 +69,7 @@ export function ReminderHelp(): ReactElement {
   const {openSettings} = useHandOff();
   return (
     <Page tabIndex={0}>
-      <AppText variant="title">{t(wasteWords.help)}</AppText>
+      <AppText variant="heading">{t(wasteWords.help)}</AppText>
       {helpTopics.map(topic => {
         const [title, text, page] = TOPICS[topic];
         return (

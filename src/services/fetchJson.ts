@@ -49,7 +49,7 @@ export async function fetchJson(
   try {
     const response = await fetch(url, {
       credentials: 'omit',
-      cache: 'no-cache',
+      cache: 'no-store',
       signal: controller.signal,
       method: form ? 'POST' : 'GET',
       headers: {

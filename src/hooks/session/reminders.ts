@@ -14,6 +14,9 @@ const m = defineMessages({
     id: 'testReminder.body',
     defaultMessage: 'Your waste reminders will arrive like this.',
   },
+});
+
+const phrases = defineMessages<{testExample: {body: string}}>({
   testExample: {
     id: 'testReminder.example',
     defaultMessage: 'This is only a test. The next real one will say “{body}”.',
@@ -117,7 +120,7 @@ export function createReminders(
       const {formatMessage: t} = intl();
       const next = nextReminder(calendar.getState(), new Date());
       const body = next
-        ? t(m.testExample, {body: reminderText(intl(), next).body})
+        ? t(phrases.testExample, {body: reminderText(intl(), next).body})
         : t(m.testBody);
       const isShown = await inTurn(() =>
         notifier.present(t(m.testTitle), body, {kind: 'reminder', key: 'test'}),

@@ -12,7 +12,6 @@ export const common = defineMessages({
   settings: {id: 'common.settings', defaultMessage: 'Settings'},
   openSettings: {id: 'common.openSettings', defaultMessage: 'Open Settings'},
   chooseTown: {id: 'common.chooseTown', defaultMessage: 'Choose your town'},
-  source: {id: 'common.source', defaultMessage: 'Source: {name}'},
   osmCredit: {
     id: 'common.osmCredit',
     defaultMessage: '© OpenStreetMap contributors',
@@ -26,14 +25,21 @@ export const common = defineMessages({
     id: 'common.failed',
     defaultMessage: 'That did not work. Please try again.',
   },
-  tooLong: {
-    id: 'common.tooLong',
-    defaultMessage: 'Use at most {max} characters.',
-  },
   disclaimer: {
     id: 'common.disclaimer',
     defaultMessage:
       'This is not an official app of any municipality or public body. Its information comes from public sources and may be out of date.',
+  },
+});
+
+export const commonPhrases = defineMessages<{
+  source: {name: string};
+  tooLong: {max: number};
+}>({
+  source: {id: 'common.source', defaultMessage: 'Source: {name}'},
+  tooLong: {
+    id: 'common.tooLong',
+    defaultMessage: 'Use at most {max} characters.',
   },
 });
 

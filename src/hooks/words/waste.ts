@@ -29,10 +29,6 @@ const types = defineMessages({
 export const wasteWords = defineMessages({
   today: {id: 'waste.today', defaultMessage: 'Today'},
   tomorrow: {id: 'waste.tomorrow', defaultMessage: 'Tomorrow'},
-  collectionOn: {
-    id: 'waste.collectionOn',
-    defaultMessage: '{weekday} collection',
-  },
   switchedOff: {
     id: 'waste.switchedOff',
     defaultMessage: 'You have switched reminders off.',
@@ -40,6 +36,13 @@ export const wasteWords = defineMessages({
   saved: {id: 'waste.saved', defaultMessage: 'Calendar saved'},
   unsaved: {id: 'waste.unsaved', defaultMessage: 'Unsaved changes'},
   help: {id: 'waste.help', defaultMessage: 'Reminder late or missing?'},
+});
+
+const phrases = defineMessages<{collectionOn: {weekday: string}}>({
+  collectionOn: {
+    id: 'waste.collectionOn',
+    defaultMessage: '{weekday} collection',
+  },
 });
 
 /** As it is written inside a sentence, which in Italian is lower case. */
@@ -66,7 +69,7 @@ export function wasteLine(
 
 /** Names the weekday, because a late "Tomorrow" can arrive after midnight. */
 export function collectionTitle(intl: IntlShape, weekday: Weekday): string {
-  return intl.formatMessage(wasteWords.collectionOn, {
+  return intl.formatMessage(phrases.collectionOn, {
     weekday: weekdayName(intl, weekday),
   });
 }

@@ -12,7 +12,7 @@ import {TextField} from '../../components/TextField';
 import {TownFilter} from '../../components/TownFilter';
 import {useFeed} from '../../hooks/queries/feed';
 import {useHomeTown} from '../../hooks/useHomeTown';
-import {common} from '../../hooks/words/common';
+import {commonPhrases} from '../../hooks/words/common';
 import {bySection, findContacts} from '../../lib/directory';
 import {displayPhone} from '../../lib/phone';
 import {colors, spacing} from '../../lib/theme';
@@ -106,7 +106,7 @@ export function Contacts(): ReactElement {
             details={[
               displayPhone(item.phone),
               item.notes,
-              t(common.source, {name: item.sourceName}),
+              t(commonPhrases.source, {name: item.sourceName}),
             ]}
             {...calls.controlFor(item)}
           />

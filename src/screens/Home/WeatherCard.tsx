@@ -21,16 +21,19 @@ import type {Municipality} from '../../types/feed';
 import {skyOf} from './sky';
 
 const m = defineMessages({
-  title: {id: 'weather.title', defaultMessage: 'Weather: {town}'},
   unavailable: {
     id: 'weather.unavailable',
     defaultMessage: 'Weather unavailable',
   },
-  age: {id: 'weather.age', defaultMessage: 'Updated {hours} h ago'},
   credit: {
     id: 'weather.credit',
     defaultMessage: 'Weather data by Open-Meteo.com',
   },
+});
+
+const phrases = defineMessages<{title: {town: string}; age: {hours: number}}>({
+  title: {id: 'weather.title', defaultMessage: 'Weather: {town}'},
+  age: {id: 'weather.age', defaultMessage: 'Updated {hours} h ago'},
 });
 
 export function WeatherCard({town}: {town: Municipality}): ReactElement {
@@ -45,7 +48,7 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
 
   return (
     <View style={layout.card}>
-      <AppText variant="heading">{t(m.title, {town: town.name})}</AppText>
+      <AppText variant="heading">{t(phrases.title, {town: town.name})}</AppText>
       {days.map(({date, code, tMin, tMax}) => (
         <View key={date} accessible style={layout.row}>
           <Icon name={skyOf(code).icon} color={colors.blue} />
@@ -63,7 +66,9 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
       {days.length > 0 ? (
         <>
           {hoursOld > 0 && (
-            <AppText variant="small">{t(m.age, {hours: hoursOld})}</AppText>
+            <AppText variant="small">
+              {t(phrases.age, {hours: hoursOld})}
+            </AppText>
           )}
           <ExternalLink label={t(m.credit)} url={CREDIT_LINKS.openMeteo} />
         </>

@@ -25,12 +25,15 @@ import {
 } from '../../types/waste';
 
 const m = defineMessages({
+  none: {id: 'dayRow.none', defaultMessage: 'No collection'},
+  off: {id: 'dayRow.off', defaultMessage: 'No reminder'},
+});
+
+const phrases = defineMessages<{reminder: {weekday: string; time: string}}>({
   reminder: {
     id: 'dayRow.reminder',
     defaultMessage: 'Reminder: {weekday} {time}',
   },
-  none: {id: 'dayRow.none', defaultMessage: 'No collection'},
-  off: {id: 'dayRow.off', defaultMessage: 'No reminder'},
 });
 
 const BUILT_IN: WasteKind[] = WASTE_TYPES.filter(type => type !== 'other').map(
@@ -91,7 +94,7 @@ function Day({weekday, entries, time}: Props): ReactElement {
           variant="small"
           color={isFilled && time ? colors.deepBlue : undefined}>
           {isFilled && time
-            ? intl.formatMessage(m.reminder, {
+            ? intl.formatMessage(phrases.reminder, {
                 weekday: weekdayName(intl, dayBefore(weekday)),
                 time,
               })

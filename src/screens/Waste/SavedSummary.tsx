@@ -8,7 +8,9 @@ import {useReminderProblem} from '../../hooks/useReminderProblem';
 import {reminderText, wasteWords, weekdayName} from '../../hooks/words/waste';
 import {nextReminder} from '../../lib/collections';
 
-const m = defineMessages({
+const phrases = defineMessages<{
+  next: {weekday: string; date: string; time: string; body: string};
+}>({
   next: {
     id: 'savedSummary.next',
     defaultMessage: 'Next reminder: {weekday} {date} at {time}, “{body}”',
@@ -28,7 +30,7 @@ export function SavedSummary({
   const problem = useReminderProblem();
   const promise =
     next && !problem
-      ? t(m.next, {
+      ? t(phrases.next, {
           weekday: weekdayName(intl, next.remindOn),
           date: intl.formatDate(next.at, {day: 'numeric', month: 'long'}),
           time: calendar.time,

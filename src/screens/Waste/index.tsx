@@ -7,6 +7,7 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
+import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -65,7 +66,9 @@ export function Waste(): ReactElement {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
   const {state} = useGuide();
-  const {reminders} = useSession();
+  const {reminders, stores} = useSession();
+  // Of the saved calendar, so that the grid does not move under the first tap.
+  const isNew = useStore(stores.calendar, saved => saved.entries.length === 0);
   const {helpTopics} = useServices().device;
   const {say, checkSaved} = useFeedback();
   const plan = useDraftPlan();
@@ -111,7 +114,7 @@ export function Waste(): ReactElement {
         </>
       )}
       <View style={layout.stack}>
-        <AppText variant="strong">{t(m.empty)}</AppText>
+        {isNew && <AppText variant="strong">{t(m.empty)}</AppText>}
         <AppText variant="small">{t(m.hint)}</AppText>
       </View>
       {WEEKDAYS.map(weekday => (
