@@ -1,0 +1,31 @@
+import type {Point} from '../../../src/types/feed';
+
+const fresh = () => ({
+  isOnline: true,
+  location: 'granted' as 'granted' | 'denied',
+  position: {lat: 40.8231, lon: 14.1222} as Point,
+  appStateListeners: new Set<(state: string) => void>(),
+});
+
+export const phone = fresh();
+export const resetPhone = () => Object.assign(phone, fresh());
+
+export const netInfo = {
+  configure() {},
+  addEventListener(listener: (state: {isConnected: boolean}) => void) {
+    listener({isConnected: phone.isOnline});
+    return () => undefined;
+  },
+};
+
+export const location = {
+  Accuracy: {High: 4},
+  getForegroundPermissionsAsync: async () => ({status: phone.location}),
+  hasServicesEnabledAsync: async () => true,
+  async watchPositionAsync(_options: unknown, listener: (fix: object) => void) {
+    listener({
+      coords: {latitude: phone.position.lat, longitude: phone.position.lon},
+    });
+    return {remove() {}};
+  },
+};
