@@ -20,7 +20,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {TimeField} from '../../components/TimeField';
 import {useServices} from '../../contexts/services';
 import {useFeedback} from '../../hooks/useFeedback';
-import {useGuide, useSession} from '../../hooks/useGuide';
+import {useSession} from '../../hooks/useGuide';
 import {
   useDraftActions,
   useDraftPlan,
@@ -65,7 +65,6 @@ const m = defineMessages({
 export function Waste(): ReactElement {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
-  const {state} = useGuide();
   const {reminders, stores} = useSession();
   // Of the saved calendar, so that the grid does not move under the first tap.
   const isNew = useStore(stores.calendar, saved => saved.entries.length === 0);
@@ -83,7 +82,6 @@ export function Waste(): ReactElement {
     const isSaved = checkSaved(await reminders.save(plan));
     setPhase(isSaved ? 'saved' : 'idle');
     if (!isSaved) return;
-    state.setState({now: new Date(), attendedAt: new Date()});
     page.current?.scrollTo({y: 0, animated: false});
     AccessibilityInfo.announceForAccessibility(t(wasteWords.saved));
   }
