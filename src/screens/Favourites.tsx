@@ -60,11 +60,11 @@ export function Favourites({
           <Swipeable
             renderRightActions={() => <RemoveMark />}
             onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+            onSwipeableClose={() => (isSwiping.current = false)}
             onSwipeableOpen={() => remove(item)}>
             <ListRow
               icon={item.targetType === 'place' ? 'place' : 'article'}
               title={item.title}
-              onPressIn={() => (isSwiping.current = false)}
               onPress={() => open(item)}
               accessibilityActions={[{name: 'remove', label: t(common.remove)}]}
               onAccessibilityAction={() => remove(item)}
