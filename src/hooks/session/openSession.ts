@@ -25,7 +25,7 @@ export function openSession(
   {storage, notifier}: Services,
   queue: Mutex,
   intl: () => IntlShape,
-  onCalendarSaved: () => void,
+  onRearmed: () => void,
 ): Session {
   const shelves = storage.open();
   const stores = openStores(shelves.records);
@@ -41,7 +41,7 @@ export function openSession(
     shelves,
     stores,
     permission,
-    reminders: createReminders(tools, permission, onCalendarSaved),
+    reminders: createReminders(tools, permission, onRearmed),
     notifyAlerts: alerts => notifyAlerts(tools, alerts),
     queryClient: new QueryClient({
       defaultOptions: {

@@ -38,7 +38,8 @@ export type Reminders = {
 export function createReminders(
   {notifier, stores: {calendar, draft}, intl, inTurn}: NotificationTools,
   permission: Permission,
-  onSaved: () => void,
+  /** Called when a tap of the resident's has re-armed the alarms, and so may have moved tonight's. */
+  onRearmed: () => void,
 ): Reminders {
   const health = createStore(() => ({hasFailed: false}));
 
@@ -98,6 +99,7 @@ export function createReminders(
   async function askPermission(): Promise<void> {
     await ask();
     await repair();
+    onRearmed();
   }
 
   return {
@@ -111,7 +113,7 @@ export function createReminders(
       draft.hold({plan: null});
       if (remindersFor(plan).length > 0) await ask();
       await inTurn(() => matchPhone(true));
-      onSaved();
+      onRearmed();
       return true;
     },
 
