@@ -1,0 +1,139 @@
+import {
+  expectNoText,
+  expectText,
+  leaveAndReturn,
+  moveIn,
+  openFromMore,
+  openTab,
+  pullToRefresh,
+  restart,
+  tap,
+  wait,
+} from './support/app';
+
+import {screen} from '@testing-library/react-native';
+import {Share} from 'react-native';
+
+import {HOUR, MINUTE} from '../../src/lib/time';
+import * as collections from '../../src/lib/collections';
+import {alert, item} from '../services/sampleFeed';
+import {phone} from './support/phone';
+import {feedWith, replies} from './support/servers';
+import {animateToRegion} from './support/views';
+
+const FORECAST = '5° / 12°';
+const returnAfter = time =>
+  leaveAndReturn(() => jest.setSystemTime(Date.now() + time));
+
+describe('weather', () => {
+  test('offline, it shows with its age for a day and then is unavailable', async () => {
+    await moveIn();
+    phone.isOnline = false;
+    await returnAfter(3 * HOUR + MINUTE);
+    expectText(FORECAST);
+    expectText('Updated 3 h ago');
+    await returnAfter(21 * HOUR);
+    expectText('Weather unavailable');
+  });
+
+  test('a new town never shows the old one’s', async () => {
+    await moveIn();
+    phone.isOnline = false;
+    await openFromMore('Settings and About');
+    await tap(/^Home municipality/);
+    await tap('Aversa', 'radio');
+    await restart();
+    expectText('Weather: Aversa');
+    expectNoText(FORECAST);
+  });
+});
+
+describe('the feed', () => {
+  test('refreshes on foreground only after six hours', async () => {
+    await moveIn();
+    replies['feed.test'] = feedWith({content: [{...item, title: 'Nuovo'}]});
+    await returnAfter(5 * HOUR);
+    expectNoText('Nuovo');
+    await returnAfter(HOUR + MINUTE);
+    expectText('Nuovo');
+  });
+
+  test('an alert vanishes when it expires, with no refresh', async () => {
+    replies['feed.test'] = feedWith({
+      alerts: [{...alert, validTo: '2027-01-06T10:02'}],
+    });
+    await moveIn();
+    expectText(alert.text);
+    await wait(2 * MINUTE);
+    expectNoText(alert.text);
+  });
+
+  test('asks for a town again when the home town leaves it', async () => {
+    await moveIn('Aversa');
+    replies['feed.test'] = feedWith({
+      municipalities: feedWith({}).municipalities.filter(
+        ({name}) => name !== 'Aversa',
+      ),
+    });
+    await pullToRefresh();
+    await tap('Pozzuoli', 'radio');
+    expectText('Weather: Pozzuoli');
+  });
+});
+
+describe('content', () => {
+  test('a town keeps the area-wide items, and an empty category says so', async () => {
+    replies['feed.test'] = feedWith({
+      content: [
+        item,
+        {...item, id: 'local', title: 'Locale', municipalityId: '063060'},
+      ],
+    });
+    await moveIn();
+    await tap('See all');
+    expectText('Locale');
+    await tap('Municipality: All towns');
+    await tap('Aversa', 'radio');
+    expectText(item.title);
+    expectNoText('Locale');
+    await tap('Sport', 'radio');
+    expectText('No items in this category.');
+  });
+
+  test('an item is shared with its link, and opens on its spot', async () => {
+    const share = jest
+      .spyOn(Share, 'share')
+      .mockResolvedValue({action: 'sharedAction'});
+    replies['feed.test'] = feedWith({
+      content: [{...item, lat: 40.9, lon: 14.2}],
+    });
+    await moveIn();
+    await tap(new RegExp(item.title));
+    expectText('25 January 2027, 18:30');
+    await tap('Share');
+    expect(share).toHaveBeenCalledWith({
+      title: item.title,
+      message: `${item.title}\n${item.summary}\n${item.sourceUrl}`,
+    });
+    await tap('Open on map');
+    expect(animateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({latitude: 40.9, longitude: 14.2}),
+    );
+  });
+});
+
+test('a crash shows a screen with a way out', async () => {
+  await moveIn();
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest
+    .spyOn(collections, 'nextReminder')
+    .mockImplementation(() => {
+      throw new Error('Broken on purpose');
+    });
+  await openTab('Waste');
+  expectText('Something went wrong');
+  broken.mockRestore();
+  quiet.mockRestore();
+  await tap('Start again');
+  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+});
