@@ -60,6 +60,7 @@ export function Contacts(): ReactElement {
     <>
       <SectionList
         sections={sections}
+        initialNumToRender={5}
         windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ import {
   indexContacts,
   type DirectoryEntry,
 } from '../../lib/directory';
+import {CONTACT_CATEGORIES} from '../../types/feed';
 
 export const sectionNames = defineMessages({
   emergency: {id: 'contacts.emergency', defaultMessage: 'Emergency'},
@@ -35,10 +36,13 @@ export function useDirectory(): DirectoryEntry[] {
     const towns = new Map<string | null, string>(
       feed?.municipalities.map(({id, name}) => [id, name]),
     );
+    const sections = new Map(
+      CONTACT_CATEGORIES.map(category => [category, t(sectionNames[category])]),
+    );
     return indexContacts(
       [...(feed?.contacts ?? []), ...mapped],
       ({category, municipalityId}) =>
-        `${t(sectionNames[category])} ${towns.get(municipalityId) ?? ''}`,
+        `${sections.get(category)} ${towns.get(municipalityId) ?? ''}`,
     );
   }, [feed, lacksHospitals, places, t]);
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -30,12 +30,18 @@ export function LocalNews(): ReactElement {
   const {feed} = useFeed();
   const town = useHomeTown();
   const now = useNow();
+  // Save moves the clock, and should not wait for the whole feed to be sorted.
+  const listedAt = useDeferredValue(now);
+  const latest = useMemo(
+    () =>
+      listContent(
+        feed?.content ?? [],
+        {category: null, townId: null},
+        listedAt,
+      ).slice(0, LATEST),
+    [feed, listedAt],
+  );
   if (!feed) return <FeedStatus />;
-  const latest = listContent(
-    feed.content,
-    {category: null, townId: null},
-    now,
-  ).slice(0, LATEST);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 
@@ -56,7 +56,16 @@ export function MapScreen({
   const spot = target?.spot;
   const centre = spot ?? placeWith(target?.placeId) ?? firstFix ?? home;
   const opened = openId === SPOT ? spot : placeWith(openId);
-  const shown = view.places?.filter(({kind}) => !hidden.includes(kind)) ?? [];
+  const shown = useMemo(
+    () => view.places?.filter(({kind}) => !hidden.includes(kind)) ?? [],
+    [view.places, hidden],
+  );
+  const hasMap = canShowMap && centre !== undefined;
+  const origin = position ?? home;
+  const listed = useMemo(
+    () => (origin && !hasMap ? nearestFirst(shown, origin) : shown),
+    [hasMap, origin, shown],
+  );
   const controls = (
     <MapControls
       view={view}
@@ -71,11 +80,10 @@ export function MapScreen({
       url={CREDIT_LINKS.openStreetMap}
     />
   );
-  const origin = position ?? home;
 
   return (
     <View style={layout.fill}>
-      {canShowMap && centre ? (
+      {hasMap ? (
         <>
           <ScrollView
             style={styles.controls}
@@ -99,7 +107,8 @@ export function MapScreen({
         </>
       ) : (
         <FlatList
-          data={origin ? nearestFirst(shown, origin) : shown}
+          data={listed}
+          initialNumToRender={6}
           windowSize={3}
           contentContainerStyle={layout.padded}
           ListHeaderComponent={
