@@ -72,3 +72,32 @@ test('the screens under More are accessible', async ({app, page}) => {
     await app.goBack();
   }
 });
+
+test('the questions and a vanished favourite are accessible', async ({
+  app,
+  network,
+  page,
+}) => {
+  await app.start();
+  await app.button(EVENT).click();
+  await app.button('Add to favourites').click();
+  await app.goBack();
+  network.feed.content = [];
+  await app.button('Refresh').click();
+  await app.openFromMore('Favourites');
+  await app.button(EVENT).click();
+  await audit(page, 'No longer available');
+  await app.goBack();
+  await app.goBack();
+  for (const [screen, question, text, exit] of [
+    ['Profile', 'Change photo', 'Gallery', 'Cancel'],
+    ['Settings and About', 'Home municipality', 'Trentola Ducenta', 'Close'],
+    ['Settings and About', 'Delete all my data', 'cannot be undone', 'Cancel'],
+  ]) {
+    await app.button(screen).click();
+    await app.button(question).click();
+    await audit(page, text);
+    await app.button(exit).click();
+    await app.goBack();
+  }
+});
