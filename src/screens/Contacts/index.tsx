@@ -60,7 +60,6 @@ export function Contacts(): ReactElement {
     <>
       <SectionList
         sections={sections}
-        initialNumToRender={5}
         windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
