@@ -1,6 +1,6 @@
 import {readFileSync, statSync} from 'node:fs';
 
-import {concerns} from '../src/lib/content';
+import {concerns} from '../src/lib/feed/content';
 import {MAX_FEED_BYTES, readFeed} from '../src/lib/feed/readFeed';
 import {CONTACT_CATEGORIES, type Feed} from '../src/types/feed';
 

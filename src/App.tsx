@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {createGuide} from './hooks/session/createGuide';
+import {createGuide} from './runtime/createRuntime';
 import {Root} from './navigation/Root';
 import {createServices} from './services';
 

@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 
 import {useSession} from '../hooks/useGuide';
 import {useHandOff} from '../hooks/useHandOff';
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import type {AccessProblem, NotificationKind} from '../lib/notificationAccess';
 import {Banner} from './Banner';
 import {Button} from './Button';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {categoryNames, contentWhen} from '../hooks/words/content';
+import {categoryNames, contentWhen} from '../i18n/content';
 import type {ContentItem} from '../types/feed';
 import {icons} from './Icon';
 import {ListRow} from './ListRow';

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import {colors, spacing} from '../lib/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';

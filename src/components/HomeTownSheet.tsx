@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {useFeedback} from '../hooks/useFeedback';
 import {useSession} from '../hooks/useGuide';
 import {useHomeTown} from '../hooks/useHomeTown';
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import {Sheet} from './Sheet';
 import {TownList} from './TownList';
 

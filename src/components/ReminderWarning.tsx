@@ -3,7 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 
 import {useSession} from '../hooks/useGuide';
 import {useReminderProblem} from '../hooks/useReminderProblem';
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import {AccessBanner} from './AccessBanner';
 import {Banner} from './Banner';
 import {Button} from './Button';

@@ -8,7 +8,7 @@ import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import {colors, radius, spacing} from '../lib/theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';

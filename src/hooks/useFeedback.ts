@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import type {MessageDescriptor} from 'react-intl';
 
 import {useGuide} from './useGuide';
-import {common} from './words/common';
+import {common} from '../i18n/common';
 
 export type Feedback = {
   say: (message: MessageDescriptor) => void;

@@ -2,8 +2,8 @@ import {createContext} from 'react';
 import {useStore} from 'zustand';
 
 import {useRequired} from '../contexts/required';
-import type {Guide, GuideState} from './session/createGuide';
-import type {Session} from './session/openSession';
+import type {Guide, GuideState} from '../runtime/createRuntime';
+import type {Session} from '../runtime/userData';
 
 export const GuideContext = createContext<Guide | null>(null);
 /** A screen keeps the session it was mounted in, so its late work cannot reach the next one. */

@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
 
-import {remindersFor} from '../lib/collections';
+import {remindersFor} from '../lib/waste/collections';
 import type {AccessProblem} from '../lib/notificationAccess';
 import {useSession} from './useGuide';
 

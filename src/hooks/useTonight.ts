@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
-import {dueTonight, type Collection} from '../lib/collections';
-import {entriesKey} from '../lib/wasteEntries';
+import {dueTonight, type Collection} from '../lib/waste/collections';
+import {entriesKey} from '../lib/waste/entries';
 import {useGuideState, useNow, useSession} from './useGuide';
 
 function eveningKey(date: Date, collection: Collection): string {

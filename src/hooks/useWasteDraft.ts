@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 
-import {samePlan, toggleEntry} from '../lib/wasteEntries';
+import {samePlan, toggleEntry} from '../lib/waste/entries';
 import type {WasteKind, WastePlan, Weekday} from '../types/waste';
 import {useSession} from './useGuide';
 

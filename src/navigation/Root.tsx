@@ -14,7 +14,7 @@ import {CrashBoundary} from '../components/CrashBoundary';
 import {Toast} from '../components/Toast';
 import {ServicesContext, useServices} from '../contexts/services';
 import {useFeedUpdates} from '../hooks/queries/feed';
-import type {Guide} from '../hooks/session/createGuide';
+import type {Guide} from '../runtime/createRuntime';
 import {GuideContext, SessionContext} from '../hooks/useGuide';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
 import {Crash} from '../screens/Crash';

@@ -11,7 +11,7 @@ import {useStore} from 'zustand';
 
 import {useServices} from '../contexts/services';
 import {useSession} from '../hooks/useGuide';
-import {common, titles} from '../hooks/words/common';
+import {common, titles} from '../i18n/common';
 import {colors} from '../lib/theme';
 import {ContentDetail} from '../screens/ContentDetail';
 import {ContentList} from '../screens/ContentList';

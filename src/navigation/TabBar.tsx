@@ -10,8 +10,8 @@ import {layout} from '../components/layout';
 import {Tappable} from '../components/Tappable';
 import {useTonight} from '../hooks/useTonight';
 import {useHasUnsavedEdits} from '../hooks/useWasteDraft';
-import {common, titles} from '../hooks/words/common';
-import {wasteLine, wasteWords} from '../hooks/words/waste';
+import {common, titles} from '../i18n/common';
+import {wasteLine, wasteWords} from '../i18n/waste';
 import {colors, spacing} from '../lib/theme';
 import type {TabRoutes} from '../types/routes';
 

@@ -7,7 +7,7 @@ import {AfterFirstPaint} from '../components/AfterFirstPaint';
 import {HomeTownSheet} from '../components/HomeTownSheet';
 import {useFeed} from '../hooks/queries/feed';
 import {useHomeTown} from '../hooks/useHomeTown';
-import {common, titles} from '../hooks/words/common';
+import {common, titles} from '../i18n/common';
 import {Contacts} from '../screens/Contacts';
 import {Home} from '../screens/Home';
 import {MapScreen} from '../screens/Map';

@@ -10,8 +10,8 @@ import {layout} from '../components/layout';
 import {TownFilter} from '../components/TownFilter';
 import {useFeed} from '../hooks/queries/feed';
 import {useNow} from '../hooks/useGuide';
-import {categoryNames} from '../hooks/words/content';
-import {listContent, type ContentFilter} from '../lib/content';
+import {categoryNames} from '../i18n/content';
+import {listContent, type ContentFilter} from '../lib/feed/content';
 import {CONTENT_CATEGORIES} from '../types/feed';
 
 const m = defineMessages({

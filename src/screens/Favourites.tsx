@@ -10,7 +10,7 @@ import {layout} from '../components/layout';
 import {ListRow} from '../components/ListRow';
 import {usePlaces} from '../hooks/queries/places';
 import {useFavourites} from '../hooks/useFavourites';
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 import {colors, spacing} from '../lib/theme';
 import type {Favourite} from '../types/favourites';
 import type {StackProps} from '../types/routes';

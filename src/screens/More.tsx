@@ -7,7 +7,7 @@ import {useStore} from 'zustand';
 import {ListRow} from '../components/ListRow';
 import {Page} from '../components/Page';
 import {useSession} from '../hooks/useGuide';
-import {titles} from '../hooks/words/common';
+import {titles} from '../i18n/common';
 
 export function More(): ReactElement {
   const {formatMessage: t} = useIntl();

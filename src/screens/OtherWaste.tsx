@@ -9,14 +9,14 @@ import {ListRow} from '../components/ListRow';
 import {Page} from '../components/Page';
 import {TextField} from '../components/TextField';
 import {useDraftActions, useDraftPlan} from '../hooks/useWasteDraft';
-import {commonPhrases} from '../hooks/words/common';
-import {collectionTitle, wasteName} from '../hooks/words/waste';
+import {commonPhrases} from '../i18n/common';
+import {collectionTitle, wasteName} from '../i18n/waste';
 import {
   labelsUsed,
   MAX_LABEL_LENGTH,
   readLabel,
   type LabelProblem,
-} from '../lib/wasteLabels';
+} from '../lib/waste/labels';
 import type {StackProps} from '../types/routes';
 
 const m = defineMessages({

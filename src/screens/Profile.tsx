@@ -16,7 +16,7 @@ import {useFeedback} from '../hooks/useFeedback';
 import {useSession} from '../hooks/useGuide';
 import {useHandOff} from '../hooks/useHandOff';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
-import {common, commonPhrases} from '../hooks/words/common';
+import {common, commonPhrases} from '../i18n/common';
 import {tidyLine} from '../lib/text';
 import {colors} from '../lib/theme';
 

@@ -8,8 +8,8 @@ import {layout} from '../components/layout';
 import {Page} from '../components/Page';
 import {useServices} from '../contexts/services';
 import {useHandOff} from '../hooks/useHandOff';
-import {common} from '../hooks/words/common';
-import {wasteWords} from '../hooks/words/waste';
+import {common} from '../i18n/common';
+import {wasteWords} from '../i18n/waste';
 import type {HelpTopic, SettingsPage} from '../services/device/types';
 
 const m = defineMessages({

@@ -10,7 +10,7 @@ import {TownList} from '../components/TownList';
 import {useFeed} from '../hooks/queries/feed';
 import {useFeedback} from '../hooks/useFeedback';
 import {useSession} from '../hooks/useGuide';
-import {common} from '../hooks/words/common';
+import {common} from '../i18n/common';
 
 const m = defineMessages({
   continue: {id: 'welcome.continue', defaultMessage: 'Continue'},

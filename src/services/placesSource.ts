@@ -1,4 +1,4 @@
-import {placesQuery, readPlaces} from '../lib/overpass';
+import {placesQuery, readPlaces} from '../lib/places/overpass';
 import type {Box, Place} from '../types/places';
 import {fetchJson, HttpError} from './fetchJson';
 

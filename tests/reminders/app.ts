@@ -1,7 +1,7 @@
 import {installPhone} from './phone/nativeModules';
 
-import {createGuide, type Guide} from '../../src/hooks/session/createGuide';
-import type {Session} from '../../src/hooks/session/openSession';
+import {createGuide, type Guide} from '../../src/runtime/createRuntime';
+import type {Session} from '../../src/runtime/userData';
 import type {Services} from '../../src/services';
 import {createNotifier} from '../../src/services/notifier/createNotifier';
 import type {Storage} from '../../src/services/storage';

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 
 import appConfig from '../../app.config';
-import {nextCollection} from '../../src/lib/collections';
+import {nextCollection} from '../../src/lib/waste/collections';
 import {install} from './app';
 import {expectWeekOf} from './checks';
 import {IS_ANDROID} from './phone/alarms';

@@ -15,7 +15,7 @@ import {screen} from '@testing-library/react-native';
 import {Share} from 'react-native';
 
 import {HOUR, MINUTE} from '../../src/lib/time';
-import * as collections from '../../src/lib/collections';
+import * as collections from '../../src/lib/waste/collections';
 import {alert, item} from '../services/sampleFeed';
 import {phone} from './support/phone';
 import {feedWith, replies} from './support/servers';

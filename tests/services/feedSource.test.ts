@@ -2,8 +2,8 @@ import {QueryClient} from '@tanstack/react-query';
 import type {RequestListener} from 'node:http';
 import {gzipSync} from 'node:zlib';
 
-import {cachedQuery} from '../../src/hooks/queries/cached';
-import {feedCache} from '../../src/hooks/queries/feedCache';
+import {cachedQuery} from '../../src/stores/cachedQuery';
+import {feedCache} from '../../src/stores/feedCache';
 import {createFeedSource} from '../../src/services/feedSource';
 import type {Shelf} from '../../src/services/storage';
 import {fakeTimeouts, serveOnLoopback} from './loopback';

@@ -1,6 +1,6 @@
 import {text} from 'node:stream/consumers';
 
-import {placesQuery} from '../../src/lib/overpass';
+import {placesQuery} from '../../src/lib/places/overpass';
 import {createPlacesSource} from '../../src/services/placesSource';
 import {fakeTimeouts, serveOnLoopback} from './loopback';
 

@@ -1,4 +1,4 @@
-import {openStores, type Stores} from '../../src/hooks/stores';
+import {openStores, type Stores} from '../../src/stores';
 import {createStorage} from '../../src/services/storage';
 import release1 from '../fixtures/storage-1.json';
 import {disk} from './disk';

@@ -7,8 +7,8 @@ import {useStore} from 'zustand';
 
 import type {Feed} from '../../types/feed';
 import {useGuide, useSession} from '../useGuide';
-import {cachedQuery, type Fetched} from './cached';
-import {feedCache} from './feedCache';
+import {cachedQuery, type Fetched} from '../../stores/cachedQuery';
+import {feedCache} from '../../stores/feedCache';
 
 function useFeedQuery(): UndefinedInitialDataOptions<Fetched<Feed>> {
   const {services, state} = useGuide();

@@ -2,11 +2,11 @@ import {useQuery} from '@tanstack/react-query';
 import * as v from 'valibot';
 
 import {useServices} from '../../contexts/services';
-import {boxAround} from '../../lib/geo';
+import {boxAround} from '../../lib/places/geo';
 import {DAY} from '../../lib/time';
 import {PLACE_KINDS, type Place} from '../../types/places';
 import {useSession} from '../useGuide';
-import {cachedQuery, type CachedResource} from './cached';
+import {cachedQuery, type CachedResource} from '../../stores/cachedQuery';
 import {useFeed} from './feed';
 
 const placesCache: CachedResource<Place[]> = {

@@ -6,7 +6,7 @@ import {DAY, HOUR} from '../../lib/time';
 import type {Municipality} from '../../types/feed';
 import type {WeatherDay} from '../../types/weather';
 import {useGuide, useNow, useSession} from '../useGuide';
-import {ageOf, cachedQuery} from './cached';
+import {ageOf, cachedQuery} from '../../stores/cachedQuery';
 
 const weatherCache = {
   key: 'weather',

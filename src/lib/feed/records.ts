@@ -11,7 +11,7 @@ import {
   type Point,
 } from '../../types/feed';
 import type {Box} from '../../types/places';
-import {isInside} from '../geo';
+import {isInside} from '../places/geo';
 import * as field from './fields';
 
 export type Fault = [field: string, message: string];

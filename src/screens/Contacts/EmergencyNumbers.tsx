@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {layout} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
-import {EMERGENCY_NUMBERS} from '../../lib/directory';
+import {EMERGENCY_NUMBERS} from '../../lib/feed/directory';
 import {colors, radius, spacing} from '../../lib/theme';
 import type {Calls} from './useCalls';
 

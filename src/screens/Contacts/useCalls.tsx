@@ -6,7 +6,7 @@ import {Sheet} from '../../components/Sheet';
 import type {TappableProps} from '../../components/Tappable';
 import {useServices} from '../../contexts/services';
 import {useHandOff} from '../../hooks/useHandOff';
-import {common} from '../../hooks/words/common';
+import {common} from '../../i18n/common';
 import {displayPhone} from '../../lib/phone';
 
 const m = defineMessages({

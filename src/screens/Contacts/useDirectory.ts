@@ -4,12 +4,12 @@ import {defineMessages, useIntl} from 'react-intl';
 
 import {useFeed} from '../../hooks/queries/feed';
 import {usePlaces} from '../../hooks/queries/places';
-import {common} from '../../hooks/words/common';
+import {common} from '../../i18n/common';
 import {
   hospitalContacts,
   indexContacts,
   type DirectoryEntry,
-} from '../../lib/directory';
+} from '../../lib/feed/directory';
 import {CONTACT_CATEGORIES} from '../../types/feed';
 
 export const sectionNames = defineMessages({

@@ -12,8 +12,8 @@ import {ReminderWarning} from '../../components/ReminderWarning';
 import {Tappable} from '../../components/Tappable';
 import {useNow, useSession} from '../../hooks/useGuide';
 import {useHasUnsavedEdits} from '../../hooks/useWasteDraft';
-import {wasteLine, wasteWords} from '../../hooks/words/waste';
-import {collectionToday, nextCollection} from '../../lib/collections';
+import {wasteLine, wasteWords} from '../../i18n/waste';
+import {collectionToday, nextCollection} from '../../lib/waste/collections';
 import {binColors, colors, spacing} from '../../lib/theme';
 
 const m = defineMessages({

@@ -11,8 +11,8 @@ import {FeedAge, FeedStatus} from '../../components/FeedStatus';
 import {useFeed} from '../../hooks/queries/feed';
 import {useNow} from '../../hooks/useGuide';
 import {useHomeTown} from '../../hooks/useHomeTown';
-import {common} from '../../hooks/words/common';
-import {activeAlerts, listContent} from '../../lib/content';
+import {common} from '../../i18n/common';
+import {activeAlerts, listContent} from '../../lib/feed/content';
 import {WeatherCard} from './WeatherCard';
 
 const m = defineMessages({

@@ -10,13 +10,13 @@ import {Icon} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {useWeather} from '../../hooks/queries/weather';
 import {useNow} from '../../hooks/useGuide';
-import {common} from '../../hooks/words/common';
-import {wasteWords, weekdayName} from '../../hooks/words/waste';
+import {common} from '../../i18n/common';
+import {wasteWords, weekdayName} from '../../i18n/waste';
 import {CREDIT_LINKS} from '../../lib/links';
 import {romeDate} from '../../lib/rome';
 import {capitalise} from '../../lib/text';
 import {colors} from '../../lib/theme';
-import {weekdayOf} from '../../lib/week';
+import {weekdayOf} from '../../lib/waste/week';
 import type {Municipality} from '../../types/feed';
 import {skyOf} from './sky';
 

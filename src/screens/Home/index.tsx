@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {AfterFirstPaint} from '../../components/AfterFirstPaint';
-import {RefreshablePage} from '../../components/RefreshablePage';
+import {RefreshablePage} from './RefreshablePage';
 import {useSession} from '../../hooks/useGuide';
 import {CollectionCard} from './CollectionCard';
 import {LocalNews} from './LocalNews';

@@ -7,7 +7,7 @@ import {ExternalLink} from '../../components/ExternalLink';
 import {FeedAge} from '../../components/FeedStatus';
 import {layout} from '../../components/layout';
 import {useFeed} from '../../hooks/queries/feed';
-import {common} from '../../hooks/words/common';
+import {common} from '../../i18n/common';
 import {CREDIT_LINKS} from '../../lib/links';
 
 const m = defineMessages({

@@ -18,7 +18,7 @@ import {useFeedback} from '../../hooks/useFeedback';
 import {useGuide, useSession} from '../../hooks/useGuide';
 import {useHandOff} from '../../hooks/useHandOff';
 import {useHomeTown} from '../../hooks/useHomeTown';
-import {common} from '../../hooks/words/common';
+import {common} from '../../i18n/common';
 import {colors} from '../../lib/theme';
 import {About} from './About';
 

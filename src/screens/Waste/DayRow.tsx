@@ -13,10 +13,10 @@ import {
   wasteLine,
   wasteName,
   weekdayName,
-} from '../../hooks/words/waste';
+} from '../../i18n/waste';
 import {binColors, colors, radius, spacing} from '../../lib/theme';
-import {entriesKey, entryId, hasEntry} from '../../lib/wasteEntries';
-import {dayBefore} from '../../lib/week';
+import {entriesKey, entryId, hasEntry} from '../../lib/waste/entries';
+import {dayBefore} from '../../lib/waste/week';
 import {
   WASTE_TYPES,
   type WasteEntry,

@@ -5,8 +5,8 @@ import {useStore} from 'zustand';
 import {Banner} from '../../components/Banner';
 import {useNow, useSession} from '../../hooks/useGuide';
 import {useReminderProblem} from '../../hooks/useReminderProblem';
-import {reminderText, wasteWords, weekdayName} from '../../hooks/words/waste';
-import {nextReminder} from '../../lib/collections';
+import {reminderText, wasteWords, weekdayName} from '../../i18n/waste';
+import {nextReminder} from '../../lib/waste/collections';
 
 const phrases = defineMessages<{
   next: {weekday: string; date: string; time: string; body: string};

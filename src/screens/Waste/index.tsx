@@ -17,7 +17,7 @@ import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
 import {ReminderWarning} from '../../components/ReminderWarning';
 import {SwitchRow} from '../../components/SwitchRow';
-import {TimeField} from '../../components/TimeField';
+import {TimeField} from './TimeField';
 import {useServices} from '../../contexts/services';
 import {useFeedback} from '../../hooks/useFeedback';
 import {useSession} from '../../hooks/useGuide';
@@ -26,9 +26,9 @@ import {
   useDraftPlan,
   useHasUnsavedEdits,
 } from '../../hooks/useWasteDraft';
-import {wasteWords} from '../../hooks/words/waste';
+import {wasteWords} from '../../i18n/waste';
 import {colors} from '../../lib/theme';
-import {entriesOn} from '../../lib/wasteEntries';
+import {entriesOn} from '../../lib/waste/entries';
 import {WEEKDAYS} from '../../types/waste';
 import {DayRow} from './DayRow';
 import {HelpOffer} from './HelpOffer';

@@ -7,7 +7,7 @@ import {
   type NotificationStatus,
 } from '../../lib/notificationAccess';
 import {parseTime} from '../../lib/time';
-import {sundayFirst} from '../../lib/week';
+import {sundayFirst} from '../../lib/waste/week';
 import {kindOf, notificationId, reminderId} from './ids';
 import type {Notifier} from './types';
 

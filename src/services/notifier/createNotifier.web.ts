@@ -2,7 +2,7 @@ import type {
   NotificationKind,
   NotificationStatus,
 } from '../../lib/notificationAccess';
-import {nextWeekly} from '../../lib/week';
+import {nextWeekly} from '../../lib/waste/week';
 import {kindOf, notificationId, reminderId} from './ids';
 import type {Notifier} from './types';
 

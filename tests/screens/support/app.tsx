@@ -3,7 +3,7 @@ import './libraries';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, RefreshControl} from 'react-native';
 
-import {createGuide} from '../../../src/hooks/session/createGuide';
+import {createGuide} from '../../../src/runtime/createRuntime';
 import {Root} from '../../../src/navigation/Root';
 import {createServices} from '../../../src/services';
 import {disk} from '../../storage/disk';

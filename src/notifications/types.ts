@@ -1,0 +1,14 @@
+import type {IntlShape} from 'react-intl';
+
+import type {Notifier} from '../services/notifier/types';
+import type {Stores} from '../stores';
+
+/** What the reminders and the alerts work with. */
+export type NotificationTools = {
+  notifier: Notifier;
+  stores: Stores;
+  /** The language as it is now. */
+  intl: () => IntlShape;
+  /** Runs tasks one at a time, and drops them once the resident's data is deleted. */
+  inTurn: <Result>(task: () => Promise<Result>) => Promise<Result | undefined>;
+};
