@@ -47,10 +47,17 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: LAYERS.slice(1).map((layer, index) => ({
-            target: `src/${layer}`,
-            from: LAYERS.slice(0, index + 1).map(above => `src/${above}`),
-          })),
+          zones: [
+            ...LAYERS.slice(1).map((layer, index) => ({
+              target: `src/${layer}`,
+              from: LAYERS.slice(0, index + 1).map(above => `src/${above}`),
+            })),
+            {
+              target: ['src/navigation', 'src/screens', 'src/components'],
+              from: ['src/contexts', 'src/runtime'],
+              message: 'Use a hook.',
+            },
+          ],
         },
       ],
       'no-restricted-properties': [
@@ -69,6 +76,23 @@ module.exports = defineConfig([
           'formatRelativeTime',
           'formatList',
         ].map(property => ({property, message: NOT_IN_HERMES})),
+      ],
+    },
+  },
+  {
+    files: ['src/{navigation,screens,components}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/useRuntime'],
+              importNames: ['useRuntime'],
+              message: 'Use the hook of the store or service that you need.',
+            },
+          ],
+        },
       ],
     },
   },

@@ -2,7 +2,8 @@ import {readFileSync, statSync} from 'node:fs';
 
 import {concerns} from '../src/lib/feed/content';
 import {MAX_FEED_BYTES, readFeed} from '../src/lib/feed/readFeed';
-import {CONTACT_CATEGORIES, type Feed} from '../src/types/feed';
+import type {Feed} from '../src/lib/feed/records';
+import {CONTACT_CATEGORIES} from '../src/types/feed';
 
 function readJson(file: string): unknown {
   if (statSync(file).size > MAX_FEED_BYTES) {

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {useSession} from '../hooks/useGuide';
 import {useHandOff} from '../hooks/useHandOff';
+import {useReminders} from '../hooks/useReminders';
 import {common} from '../i18n/common';
 import type {AccessProblem, NotificationKind} from '../lib/notificationAccess';
 import {Banner} from './Banner';
@@ -52,7 +52,7 @@ type Props = {kind: NotificationKind; problem: AccessProblem};
 /** One true message and one working button for each state of the permission. */
 export function AccessBanner({kind, problem}: Props): ReactElement {
   const {formatMessage: t} = useIntl();
-  const {reminders} = useSession();
+  const reminders = useReminders();
   const {openSettings} = useHandOff();
 
   function remedy(): [text: string, button?: ReactElement] {

@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {categoryNames, contentWhen} from '../i18n/content';
-import type {ContentItem} from '../types/feed';
+import type {ContentItem} from '../lib/feed/records';
 import {icons} from './Icon';
 import {ListRow} from './ListRow';
 

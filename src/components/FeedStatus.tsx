@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {useServices} from '../contexts/services';
 import {useFeed} from '../hooks/queries/feed';
-import {useGuideState} from '../hooks/useGuide';
+import {useIsOnline, useServices} from '../hooks/useRuntime';
 import {common} from '../i18n/common';
 import {feedDate, phoneMoment} from '../i18n/dates';
 import {readDate} from '../lib/feed/dates';
@@ -41,7 +40,7 @@ export function FeedStatus(): ReactElement | null {
   const intl = useIntl();
   const {isBuiltIn} = useServices().feed;
   const {fetchedAt, hasFailed, refresh} = useFeed();
-  const isOnline = useGuideState(state => state.isOnline);
+  const isOnline = useIsOnline();
 
   if (fetchedAt === undefined) {
     return hasFailed ? (

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {useSession} from '../hooks/useGuide';
-import {useReminderProblem} from '../hooks/useReminderProblem';
+import {useReminderProblem, useReminders} from '../hooks/useReminders';
 import {common} from '../i18n/common';
 import {AccessBanner} from './AccessBanner';
 import {Banner} from './Banner';
@@ -31,16 +30,16 @@ const m = defineMessages({
 
 export function ReminderWarning(): ReactElement | null {
   const {formatMessage: t} = useIntl();
-  const {reminders} = useSession();
+  const reminders = useReminders();
   const problem = useReminderProblem();
   if (!problem) return null;
-  if (problem === 'damaged')
+  if (problem === 'unreadable')
     return <Banner title={t(m.damaged)} text={t(m.damagedText)} />;
   if (problem !== 'schedulingFailed')
     return <AccessBanner kind="reminder" problem={problem} />;
   return (
     <Banner title={t(m.failed)} text={t(m.failedText)}>
-      <Button label={common.retry} onPress={reminders.repair} />
+      <Button label={common.retry} onPress={reminders.sync} />
     </Banner>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {useFavourites} from '../hooks/useFavourites';
+import {useFavourites, useFavouritesActions} from '../hooks/useStores';
 import type {FavouriteTarget} from '../types/favourites';
 import {Button} from './Button';
 
@@ -11,8 +11,11 @@ const m = defineMessages({
 });
 
 export function StarButton(target: FavouriteTarget): ReactElement {
-  const {has, add, remove} = useFavourites();
-  const isOn = has(target);
+  const {add, remove} = useFavouritesActions();
+  const isOn = useFavourites().items.some(
+    ({targetType, targetId}) =>
+      targetType === target.targetType && targetId === target.targetId,
+  );
   return (
     <Button
       look="outlined"

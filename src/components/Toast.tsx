@@ -1,29 +1,32 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, type ReactNode} from 'react';
+import {useIntl} from 'react-intl';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 
-import {useGuide, useGuideState} from '../hooks/useGuide';
+import {useToast} from '../hooks/useRuntime';
 import {colors, radius, spacing} from '../lib/theme';
 import {AppText} from './AppText';
 
 const SHOWN_FOR = 6000;
 
-export function Toast(): ReactElement | null {
-  const {state} = useGuide();
-  const toast = useGuideState(current => current.toast);
+export function Toast(): ReactNode {
+  const {formatMessage: t} = useIntl();
+  const toast = useToast();
+  const {shown} = useStore(toast);
   const {top} = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => state.setState({toast: null}), SHOWN_FOR);
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(t(shown.message));
+    const timer = setTimeout(toast.hide, SHOWN_FOR);
     return () => clearTimeout(timer);
-  }, [state, toast]);
+  }, [shown, t, toast]);
 
   return (
-    toast && (
+    shown && (
       <View role="alert" style={[styles.toast, {top: top + spacing.s}]}>
-        <AppText color={colors.surface}>{toast.text}</AppText>
+        <AppText color={colors.surface}>{t(shown.message)}</AppText>
       </View>
     )
   );

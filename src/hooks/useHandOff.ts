@@ -1,9 +1,8 @@
 import {defineMessages} from 'react-intl';
 
-import {useServices} from '../contexts/services';
 import type {SettingsPage} from '../services/device/types';
 import type {Point} from '../types/feed';
-import {useFeedback} from './useFeedback';
+import {useServices, useToast} from './useRuntime';
 
 const m = defineMessages({
   copied: {id: 'handOff.copied', defaultMessage: 'Copied'},
@@ -22,18 +21,18 @@ export type HandOff = {
 /** The device's hand-offs to other apps, each reporting its own failure. */
 export function useHandOff(): HandOff {
   const {device} = useServices();
-  const {say, watch} = useFeedback();
+  const {show, showIfFails} = useToast();
   const {openSettings} = device;
   return {
-    openLink: url => watch(device.openLink(url)),
-    openDirections: to => watch(device.openDirections(to)),
-    openSettings: openSettings && (page => watch(openSettings(page))),
-    copy: text => watch(device.copy(text).then(() => say(m.copied))),
+    openLink: url => showIfFails(device.openLink(url)),
+    openDirections: to => showIfFails(device.openDirections(to)),
+    openSettings: openSettings && (page => showIfFails(openSettings(page))),
+    copy: text => showIfFails(device.copy(text).then(() => show(m.copied))),
     share: (title, ...lines) =>
-      watch(
+      showIfFails(
         device
           .share(title, [title, ...lines].filter(Boolean).join('\n'))
-          .then(outcome => outcome === 'copied' && say(m.copied)),
+          .then(outcome => outcome === 'copied' && show(m.copied)),
       ),
   };
 }

@@ -1,14 +1,9 @@
-import {useStore} from 'zustand';
-
-import type {Municipality} from '../types/feed';
+import type {Municipality} from '../lib/feed/records';
 import {useFeed} from './queries/feed';
-import {useSession} from './useGuide';
+import {useSettings} from './useStores';
 
 /** Missing until the feed has loaded, and if no town was chosen or it has left the feed. */
 export function useHomeTown(): Municipality | undefined {
-  const id = useStore(
-    useSession().stores.settings,
-    state => state.homeMunicipalityId,
-  );
+  const id = useSettings().homeMunicipalityId;
   return useFeed().feed?.municipalities.find(town => town.id === id);
 }

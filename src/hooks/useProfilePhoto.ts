@@ -1,10 +1,8 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {useServices} from '../contexts/services';
 import type {PickedPhoto} from '../services/photos/photos';
-import {useFeedback} from './useFeedback';
-import {useGuide, useSession} from './useGuide';
+import {useRuntime, useServices} from './useRuntime';
 
 const m = defineMessages({
   failed: {
@@ -22,28 +20,41 @@ type PhotoChange = PickedPhoto | {photoUri: null};
 export function useApplyPhoto(): (
   change: PhotoChange | Promise<PhotoChange>,
 ) => Promise<boolean> {
-  const {photos} = useServices();
-  const {state} = useGuide();
-  const {profile} = useSession().stores;
-  const {say, checkSaved} = useFeedback();
+  const {
+    services: {photos},
+    stores: {profile},
+    current,
+    toast,
+  } = useRuntime();
 
   return useCallback(
     async change => {
       try {
         try {
           const outcome = await change;
-          if (typeof outcome === 'object') checkSaved(profile.save(outcome));
+          if (typeof outcome === 'object')
+            profile.actions.setPhoto(outcome.photoUri);
           return outcome === 'denied';
         } finally {
-          // The latest session's profile: the data may have been deleted meanwhile.
-          const latest = state.getState().session.stores.profile;
-          if (!latest.isDamaged()) photos.keepOnly(latest.getState().photoUri);
+          // The latest profile: the data may have been deleted meanwhile.
+          const latest = current.getState().userData.stores.profile;
+          if (!latest.isUnreadable())
+            photos.keepOnly(latest.getState().photoUri);
         }
       } catch {
-        say(m.failed);
+        toast.show(m.failed);
         return false;
       }
     },
-    [checkSaved, photos, profile, say, state],
+    [current, photos, profile, toast],
   );
+}
+
+/** Takes up the photo that was being taken when Android destroyed the app's screen. */
+export function usePhotoRecovery(): void {
+  const {photos} = useServices();
+  const applyPhoto = useApplyPhoto();
+  useEffect(() => {
+    void applyPhoto(photos.recover());
+  }, [applyPhoto, photos]);
 }

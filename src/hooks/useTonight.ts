@@ -3,7 +3,9 @@ import {useStore} from 'zustand';
 
 import {dueTonight, type Collection} from '../lib/waste/collections';
 import {entriesKey} from '../lib/waste/entries';
-import {useGuideState, useNow, useSession} from './useGuide';
+import {useReminders} from './useReminders';
+import {useNow} from './useRuntime';
+import {useCalendar, useHistory, useHistoryActions} from './useStores';
 
 function eveningKey(date: Date, collection: Collection): string {
   return `${date.toDateString()}\n${entriesKey(collection.entries)}`;
@@ -18,23 +20,21 @@ export function useTonight(view: 'home' | 'otherTab' | 'noTab'): {
   collection?: Collection;
   dismiss: () => void;
 } {
-  const {calendar, prompts} = useSession().stores;
-  const attendedAt = useGuideState(state => state.attendedAt);
+  const {syncedAt} = useStore(useReminders().status);
+  const {lastEveningShown} = useHistory();
+  const {markEveningShown} = useHistoryActions();
   const now = useNow();
-  const due = dueTonight(useStore(calendar), attendedAt);
-  const key = due && eveningKey(attendedAt, due);
-  const isNew = useStore(
-    prompts,
-    state => key !== undefined && state.lastEveningShown !== key,
-  );
+  const due = dueTonight(useCalendar(), syncedAt);
+  const key = due && eveningKey(syncedAt, due);
+  const isNew = key !== undefined && lastEveningShown !== key;
   const [showing, setShowing] = useState<string>();
 
   if (isNew && view === 'otherTab' && showing !== key) setShowing(key);
   if (view === 'home' && showing) setShowing(undefined);
 
   useEffect(() => {
-    if (isNew && view !== 'noTab') prompts.hold({lastEveningShown: key});
-  }, [isNew, key, prompts, view]);
+    if (isNew && view !== 'noTab') markEveningShown(key);
+  }, [isNew, key, markEveningShown, view]);
 
   return {
     collection: due && showing === eveningKey(now, due) ? due : undefined,

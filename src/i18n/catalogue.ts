@@ -1,20 +1,20 @@
 import {createIntl, type IntlShape} from 'react-intl';
 
 import italian from '../../messages/it.json';
-import type {Language} from '../services/environment';
+
+/** British, for day-first dates. */
+const ENGLISH = 'en-GB';
 
 /** English needs no catalogue: it is each message's `defaultMessage`. */
-export function intlFor(language: Language): IntlShape {
-  // British, for day-first dates.
-  const english = 'en-GB';
+export function intlFor(language: string | null): IntlShape {
+  const isItalian = language === 'it';
   return createIntl({
-    locale: language === 'it' ? 'it' : english,
-    defaultLocale: english,
-    messages:
-      language === 'it'
-        ? Object.fromEntries(
-            Object.entries(italian).map(([id, {it}]) => [id, it]),
-          )
-        : {},
+    locale: isItalian ? 'it' : ENGLISH,
+    defaultLocale: ENGLISH,
+    messages: isItalian
+      ? Object.fromEntries(
+          Object.entries(italian).map(([id, {it}]) => [id, it]),
+        )
+      : {},
   });
 }

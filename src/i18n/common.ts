@@ -1,6 +1,5 @@
 import {defineMessages} from 'react-intl';
 
-/** Words that several screens share. */
 export const common = defineMessages({
   appName: {id: 'common.appName', defaultMessage: 'Local Civic Info'},
   cancel: {id: 'common.cancel', defaultMessage: 'Cancel'},

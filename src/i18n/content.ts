@@ -1,6 +1,6 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
-import type {ContentItem} from '../types/feed';
+import type {ContentItem} from '../lib/feed/records';
 import {feedDate, feedRange} from './dates';
 
 export const categoryNames = defineMessages({

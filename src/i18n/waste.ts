@@ -1,7 +1,7 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
-import type {Collection} from '../lib/waste/collections';
 import {capitalise} from '../lib/text';
+import type {Collection} from '../lib/waste/collections';
 import type {WasteKind, Weekday} from '../types/waste';
 
 const weekdays = defineMessages({
@@ -26,7 +26,7 @@ const types = defineMessages({
   other: {id: 'wasteType.other', defaultMessage: 'Other'},
 });
 
-export const wasteWords = defineMessages({
+export const wasteMessages = defineMessages({
   today: {id: 'waste.today', defaultMessage: 'Today'},
   tomorrow: {id: 'waste.tomorrow', defaultMessage: 'Tomorrow'},
   switchedOff: {
@@ -63,7 +63,7 @@ export function wasteLine(
   const day =
     typeof when === 'number'
       ? capitalise(weekdayName(intl, when))
-      : intl.formatMessage(wasteWords[when]);
+      : intl.formatMessage(wasteMessages[when]);
   return `${day}: ${kinds.map(kind => wasteName(intl, kind)).join(', ')}`;
 }
 

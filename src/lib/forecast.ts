@@ -1,16 +1,17 @@
 import * as v from 'valibot';
 
-import type {WeatherDay} from '../types/weather';
 import {romeDate} from './rome';
 
 const DAYS_SHOWN = 6;
 
+/** `date` is in the town's zone; `code` is a WMO weather code. */
 export const weatherDaySchema = v.object({
   date: v.pipe(v.string(), v.isoDate()),
   tMin: v.number(),
   tMax: v.number(),
   code: v.number(),
 });
+export type WeatherDay = v.InferOutput<typeof weatherDaySchema>;
 
 const column = v.array(v.unknown());
 const replySchema = v.object({

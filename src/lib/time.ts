@@ -1,8 +1,8 @@
+import {TIME_OF_DAY} from '../types/waste';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
-
-export const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 export type TimeOfDay = {hour: number; minute: number};
 

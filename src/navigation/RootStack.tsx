@@ -7,10 +7,9 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStore} from 'zustand';
 
-import {useServices} from '../contexts/services';
-import {useSession} from '../hooks/useGuide';
+import {useServices} from '../hooks/useRuntime';
+import {useSettings} from '../hooks/useStores';
 import {common, titles} from '../i18n/common';
 import {colors} from '../lib/theme';
 import {ContentDetail} from '../screens/ContentDetail';
@@ -53,10 +52,7 @@ export function RootStack(): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
-  const hasAccepted = useStore(
-    useSession().stores.settings,
-    state => state.disclaimerAcceptedAt !== null,
-  );
+  const hasAccepted = useSettings().disclaimerAcceptedAt !== null;
 
   useEffect(() => {
     if (!isReady || !hasAccepted) return;

@@ -8,10 +8,10 @@ import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import {layout} from '../components/layout';
 import {Tappable} from '../components/Tappable';
+import {useHasUnsavedEdits} from '../hooks/useDraft';
 import {useTonight} from '../hooks/useTonight';
-import {useHasUnsavedEdits} from '../hooks/useWasteDraft';
 import {common, titles} from '../i18n/common';
-import {wasteLine, wasteWords} from '../i18n/waste';
+import {wasteLine, wasteMessages} from '../i18n/waste';
 import {colors, spacing} from '../lib/theme';
 import type {TabRoutes} from '../types/routes';
 
@@ -67,7 +67,7 @@ export function TabBar({
               aria-selected={index === state.index}
               aria-label={
                 isMarked
-                  ? `${t(titles[name])}, ${t(wasteWords.unsaved)}`
+                  ? `${t(titles[name])}, ${t(wasteMessages.unsaved)}`
                   : t(titles[name])
               }
               onPress={() => navigation.navigate(name)}

@@ -1,16 +1,16 @@
 import {activeAlerts} from '../lib/feed/content';
-import type {CivicAlert} from '../types/feed';
-import type {NotificationTools} from './types';
+import type {CivicAlert} from '../lib/feed/records';
+import type {Dependencies} from './dependencies';
 
 /**
  * Notifies each active alert that has not been notified yet. One that the
  * phone would not show stays unmarked, and is tried again at the next refresh.
  */
 export async function notifyAlerts(
-  {notifier, stores: {settings, notifiedAlerts}, inTurn}: NotificationTools,
+  {notifier, stores: {settings, notifiedAlerts}, enqueue}: Dependencies,
   alerts: CivicAlert[],
 ): Promise<void> {
-  await inTurn(async () => {
+  await enqueue(async () => {
     const {alertsEnabled, homeMunicipalityId, disclaimerAcceptedAt} =
       settings.getState();
     if (!alertsEnabled || !disclaimerAcceptedAt) return;
@@ -22,12 +22,7 @@ export async function notifyAlerts(
         .present(title, text, {kind: 'alert', key: id})
         .catch(() => false);
       if (!isShown) continue;
-      notifiedAlerts.hold({
-        alerts: [
-          ...notifiedAlerts.getState().alerts,
-          {id, notifiedAt: new Date().toISOString()},
-        ],
-      });
+      notifiedAlerts.actions.mark(id);
     }
   });
 }

@@ -7,7 +7,7 @@ import {
   type AccessProblem,
   type NotificationKind,
 } from '../lib/notificationAccess';
-import type {NotificationTools} from './types';
+import type {Dependencies} from './dependencies';
 
 const m = defineMessages({
   reminder: {id: 'channel.reminder', defaultMessage: 'Waste reminders'},
@@ -27,9 +27,9 @@ export type Permission = {
 
 export function createPermission({
   notifier,
-  stores: {prompts},
+  stores: {history},
   intl,
-}: NotificationTools): Permission {
+}: Dependencies): Permission {
   const problems = createStore<Problems>(() => ({}));
   let prompt: Promise<void> | undefined;
 
@@ -45,8 +45,8 @@ export function createPermission({
     // Android 13 shows no prompt for an app that has no channel.
     await nameChannels();
     await notifier.requestPermission();
-    if (prompts.getState().notificationPermission === 'neverAsked') {
-      prompts.hold({notificationPermission: 'refused'});
+    if (history.getState().notificationPermission === 'neverAsked') {
+      history.actions.setPermission('refused');
     }
   }
 
@@ -57,13 +57,13 @@ export function createPermission({
       await nameChannels();
       const reminder = await notifier.status('reminder');
       const alert = await notifier.status('alert');
-      const history = prompts.getState().notificationPermission;
-      if (isGranted(reminder) && history !== 'granted') {
-        prompts.hold({notificationPermission: 'granted'});
+      const seen = history.getState().notificationPermission;
+      if (isGranted(reminder) && seen !== 'granted') {
+        history.actions.setPermission('granted');
       }
       problems.setState({
-        reminder: accessProblem(reminder, history),
-        alert: accessProblem(alert, history),
+        reminder: accessProblem(reminder, seen),
+        alert: accessProblem(alert, seen),
       });
     },
 

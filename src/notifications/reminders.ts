@@ -1,12 +1,12 @@
 import {defineMessages} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
 
+import {reminderText} from '../i18n/waste';
 import {nextReminder, remindersFor} from '../lib/waste/collections';
 import {reminderId} from '../services/notifier/ids';
 import {WEEKDAYS, type WastePlan} from '../types/waste';
-import {reminderText} from '../i18n/waste';
+import type {Dependencies} from './dependencies';
 import type {Permission} from './permission';
-import type {NotificationTools} from './types';
 
 const m = defineMessages({
   testTitle: {id: 'testReminder.title', defaultMessage: 'Test reminder'},
@@ -24,10 +24,10 @@ const phrases = defineMessages<{testExample: {body: string}}>({
 });
 
 export type Reminders = {
-  /** Whether the phone refused a call the last time it was brought into line. */
-  health: StoreApi<{hasFailed: boolean}>;
+  /** When the phone was last synced, and whether it refused a call then. */
+  status: StoreApi<{syncedAt: Date; hasFailed: boolean}>;
   /** Makes the phone match the stored calendar. It never prompts and never rejects. */
-  repair: () => Promise<void>;
+  sync: () => Promise<void>;
   /** False if the calendar could not be stored, in which case nothing has changed. */
   save: (plan: WastePlan) => Promise<boolean>;
   askPermission: () => Promise<void>;
@@ -36,12 +36,10 @@ export type Reminders = {
 };
 
 export function createReminders(
-  {notifier, stores: {calendar, draft}, intl, inTurn}: NotificationTools,
+  {notifier, stores: {calendar, draft}, intl, enqueue}: Dependencies,
   permission: Permission,
-  /** Called when a tap of the resident's has re-armed the alarms, and so may have moved tonight's. */
-  onRearmed: () => void,
 ): Reminders {
-  const health = createStore(() => ({hasFailed: false}));
+  const status = createStore(() => ({syncedAt: new Date(), hasFailed: false}));
 
   /**
    * Every wanted day is armed again each time: after a force-stop Android
@@ -83,13 +81,13 @@ export function createReminders(
 
     const notificationIds = [...held].sort();
     if (notificationIds.join() !== stored.notificationIds.join()) {
-      calendar.hold({notificationIds});
+      calendar.actions.setNotificationIds(notificationIds);
     }
-    health.setState({hasFailed});
+    status.setState({syncedAt: new Date(), hasFailed});
   }
 
-  async function repair(): Promise<void> {
-    await inTurn(() => matchPhone(false));
+  async function sync(): Promise<void> {
+    await enqueue(() => matchPhone(false));
   }
 
   // The prompt stays outside the queue, which it would otherwise hold for as long as it is open.
@@ -98,22 +96,19 @@ export function createReminders(
 
   async function askPermission(): Promise<void> {
     await ask();
-    await repair();
-    onRearmed();
+    await sync();
   }
 
   return {
-    health,
-    repair,
+    status,
+    sync,
     askPermission,
 
-    async save({entries, enabled, time}) {
-      const plan = {entries, enabled, time};
-      if (!calendar.save(plan)) return false;
-      draft.hold({plan: null});
+    async save(plan) {
+      if (!calendar.actions.savePlan(plan)) return false;
+      draft.actions.discard();
       if (remindersFor(plan).length > 0) await ask();
-      await inTurn(() => matchPhone(true));
-      onRearmed();
+      await enqueue(() => matchPhone(true));
       return true;
     },
 
@@ -124,7 +119,7 @@ export function createReminders(
       const body = next
         ? t(phrases.testExample, {body: reminderText(intl(), next).body})
         : t(m.testBody);
-      const isShown = await inTurn(() =>
+      const isShown = await enqueue(() =>
         notifier.present(t(m.testTitle), body, {kind: 'reminder', key: 'test'}),
       ).catch(() => false);
       return isShown === true;

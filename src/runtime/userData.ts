@@ -1,19 +1,21 @@
 import {QueryClient} from '@tanstack/react-query';
 import type {Mutex} from 'async-mutex';
-import type {IntlShape} from 'react-intl';
 
-import type {Services} from '../services';
-import type {Shelves} from '../services/storage';
-import type {CivicAlert} from '../types/feed';
-import {openStores, type Stores} from '../stores';
+import {common} from '../i18n/common';
+import type {CivicAlert} from '../lib/feed/records';
 import {notifyAlerts} from '../notifications/alerts';
+import type {Dependencies} from '../notifications/dependencies';
 import {createPermission, type Permission} from '../notifications/permission';
 import {createReminders, type Reminders} from '../notifications/reminders';
-import type {NotificationTools} from '../notifications/types';
+import type {Services} from '../services';
+import type {StorageFiles} from '../services/storage';
+import {openStores, type Stores} from '../stores';
+import type {LanguageStore} from './language';
+import type {ToastStore} from './toast';
 
 /** All that belongs to the resident, from first launch until they delete their data. */
-export type Session = {
-  shelves: Shelves;
+export type UserData = {
+  files: StorageFiles;
   stores: Stores;
   queryClient: QueryClient;
   permission: Permission;
@@ -21,28 +23,28 @@ export type Session = {
   notifyAlerts: (alerts: CivicAlert[]) => Promise<void>;
 };
 
-export function openSession(
+export function openUserData(
   {storage, notifier}: Services,
   queue: Mutex,
-  intl: () => IntlShape,
-  onRearmed: () => void,
-): Session {
-  const shelves = storage.open();
-  const stores = openStores(shelves.records);
-  const tools: NotificationTools = {
+  language: LanguageStore,
+  toast: ToastStore,
+): UserData {
+  const files = storage.open();
+  const stores = openStores(files.records, () => toast.show(common.notSaved));
+  const dependencies: Dependencies = {
     notifier,
     stores,
-    intl,
-    inTurn: task =>
-      queue.runExclusive(() => (shelves.isWiped() ? undefined : task())),
+    intl: () => language.getState().intl,
+    enqueue: task =>
+      queue.runExclusive(() => (files.isDeleted() ? undefined : task())),
   };
-  const permission = createPermission(tools);
+  const permission = createPermission(dependencies);
   return {
-    shelves,
+    files,
     stores,
     permission,
-    reminders: createReminders(tools, permission, onRearmed),
-    notifyAlerts: alerts => notifyAlerts(tools, alerts),
+    reminders: createReminders(dependencies, permission),
+    notifyAlerts: alerts => notifyAlerts(dependencies, alerts),
     queryClient: new QueryClient({
       defaultOptions: {
         queries: {

@@ -9,7 +9,7 @@ import {FeedStatus} from '../components/FeedStatus';
 import {layout} from '../components/layout';
 import {TownFilter} from '../components/TownFilter';
 import {useFeed} from '../hooks/queries/feed';
-import {useNow} from '../hooks/useGuide';
+import {useNow} from '../hooks/useRuntime';
 import {categoryNames} from '../i18n/content';
 import {listContent, type ContentFilter} from '../lib/feed/content';
 import {CONTENT_CATEGORIES} from '../types/feed';

@@ -9,7 +9,7 @@ import {Icon} from '../components/Icon';
 import {layout} from '../components/layout';
 import {ListRow} from '../components/ListRow';
 import {usePlaces} from '../hooks/queries/places';
-import {useFavourites} from '../hooks/useFavourites';
+import {useFavourites, useFavouritesActions} from '../hooks/useStores';
 import {common} from '../i18n/common';
 import {colors, spacing} from '../lib/theme';
 import type {Favourite} from '../types/favourites';
@@ -34,7 +34,8 @@ export function Favourites({
   navigation,
 }: StackProps<'Favourites'>): ReactElement {
   const {formatMessage: t} = useIntl();
-  const {items, remove} = useFavourites();
+  const {items} = useFavourites();
+  const {remove} = useFavouritesActions();
   const {places} = usePlaces(false);
   // In a browser the end of a drag is also a click.
   const isSwiping = useRef(false);

@@ -2,17 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-import {useStore} from 'zustand';
 
 import {ListRow} from '../components/ListRow';
 import {Page} from '../components/Page';
-import {useSession} from '../hooks/useGuide';
+import {useProfile} from '../hooks/useStores';
 import {titles} from '../i18n/common';
 
 export function More(): ReactElement {
   const {formatMessage: t} = useIntl();
   const {navigate} = useNavigation();
-  const {displayName} = useStore(useSession().stores.profile);
+  const {displayName} = useProfile();
   return (
     <Page>
       <View>

@@ -8,9 +8,10 @@ import {layout} from '../components/layout';
 import {ListRow} from '../components/ListRow';
 import {Page} from '../components/Page';
 import {TextField} from '../components/TextField';
-import {useDraftActions, useDraftPlan} from '../hooks/useWasteDraft';
+import {useDraft, useDraftActions} from '../hooks/useDraft';
 import {commonPhrases} from '../i18n/common';
 import {collectionTitle, wasteName} from '../i18n/waste';
+import {toggleEntry} from '../lib/waste/entries';
 import {
   labelsUsed,
   MAX_LABEL_LENGTH,
@@ -40,8 +41,8 @@ export function OtherWaste({
   const {weekday} = route.params;
   const intl = useIntl();
   const {formatMessage: t} = intl;
-  const {entries} = useDraftPlan();
-  const {toggle} = useDraftActions();
+  const {entries} = useDraft();
+  const {edit} = useDraftActions();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<LabelProblem>();
   const [used] = useState(() => labelsUsed(entries));
@@ -51,7 +52,7 @@ export function OtherWaste({
       wasteName(intl, {wasteType}),
     );
     if (typeof result === 'string') return setProblem(result);
-    toggle(weekday, result);
+    edit(plan => ({entries: toggleEntry(plan.entries, weekday, result)}));
     navigation.goBack();
   }
 

@@ -3,7 +3,6 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {countGraphemes} from 'unicode-segmenter/grapheme';
-import {useStore} from 'zustand';
 
 import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
@@ -11,11 +10,10 @@ import {Icon} from '../components/Icon';
 import {Page} from '../components/Page';
 import {Sheet} from '../components/Sheet';
 import {TextField} from '../components/TextField';
-import {useServices} from '../contexts/services';
-import {useFeedback} from '../hooks/useFeedback';
-import {useSession} from '../hooks/useGuide';
 import {useHandOff} from '../hooks/useHandOff';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
+import {useServices} from '../hooks/useRuntime';
+import {useProfile, useProfileActions} from '../hooks/useStores';
 import {common, commonPhrases} from '../i18n/common';
 import {tidyLine} from '../lib/text';
 import {colors} from '../lib/theme';
@@ -43,9 +41,8 @@ const fits = (name: string): boolean =>
 export function Profile(): ReactElement {
   const {formatMessage: t} = useIntl();
   const {photos} = useServices();
-  const {profile} = useSession().stores;
-  const {displayName, photoUri} = useStore(profile);
-  const {checkSaved} = useFeedback();
+  const {displayName, photoUri} = useProfile();
+  const actions = useProfileActions();
   const {openSettings} = useHandOff();
   const applyPhoto = useApplyPhoto();
   const [name, setName] = useState(displayName);
@@ -53,7 +50,7 @@ export function Profile(): ReactElement {
 
   function rename(typed: string): void {
     setName(typed);
-    if (fits(typed)) checkSaved(profile.save({displayName: tidyLine(typed)}));
+    if (fits(typed)) actions.setName(tidyLine(typed));
   }
 
   // The sheet stays open meanwhile: iOS cannot show the picker over one that is closing.

@@ -6,10 +6,10 @@ import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {layout} from '../components/layout';
 import {Page} from '../components/Page';
-import {useServices} from '../contexts/services';
 import {useHandOff} from '../hooks/useHandOff';
+import {useServices} from '../hooks/useRuntime';
 import {common} from '../i18n/common';
-import {wasteWords} from '../i18n/waste';
+import {wasteMessages} from '../i18n/waste';
 import type {HelpTopic, SettingsPage} from '../services/device/types';
 
 const m = defineMessages({
@@ -69,7 +69,7 @@ export function ReminderHelp(): ReactElement {
   const {openSettings} = useHandOff();
   return (
     <Page tabIndex={0}>
-      <AppText variant="heading">{t(wasteWords.help)}</AppText>
+      <AppText variant="heading">{t(wasteMessages.help)}</AppText>
       {helpTopics.map(topic => {
         const [title, text, page] = TOPICS[topic];
         return (

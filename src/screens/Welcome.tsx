@@ -8,8 +8,8 @@ import {FeedStatus} from '../components/FeedStatus';
 import {Page} from '../components/Page';
 import {TownList} from '../components/TownList';
 import {useFeed} from '../hooks/queries/feed';
-import {useFeedback} from '../hooks/useFeedback';
-import {useSession} from '../hooks/useGuide';
+import {useToast} from '../hooks/useRuntime';
+import {useSettingsActions} from '../hooks/useStores';
 import {common} from '../i18n/common';
 
 const m = defineMessages({
@@ -18,20 +18,15 @@ const m = defineMessages({
 
 export function Welcome(): ReactElement {
   const {formatMessage: t} = useIntl();
-  const {settings} = useSession().stores;
-  const {checkSaved, say} = useFeedback();
+  const {acceptDisclaimer} = useSettingsActions();
+  const toast = useToast();
   const {feed} = useFeed();
   const [townId, setTownId] = useState<string | null>(null);
 
   function proceed(): void {
     // With no feed there is no town to choose: it is asked for once the feed arrives.
-    if (feed && !townId) return say(common.chooseTown);
-    checkSaved(
-      settings.save({
-        homeMunicipalityId: townId,
-        disclaimerAcceptedAt: new Date().toISOString(),
-      }),
-    );
+    if (feed && !townId) return toast.show(common.chooseTown);
+    acceptDisclaimer(townId);
   }
 
   return (

@@ -2,11 +2,10 @@ import NetInfo from '@react-native-community/netinfo';
 import {getLocales} from 'expo-localization';
 import {AppState} from 'react-native';
 
-export type Language = 'en' | 'it';
-
 /** What changes around the app. Each `on…` returns how to stop listening. */
 export type Environment = {
-  language: () => Language;
+  /** The phone's, as a code such as "it". */
+  language: () => string | null;
   onActiveChange: (listener: (isActive: boolean) => void) => () => void;
   onOnlineChange: (listener: (isOnline: boolean) => void) => () => void;
 };
@@ -15,7 +14,7 @@ export function createEnvironment(): Environment {
   // Left on, it polls a Google address every minute.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    language: () => (getLocales()[0].languageCode === 'it' ? 'it' : 'en'),
+    language: () => getLocales()[0].languageCode,
     onActiveChange(listener) {
       const subscription = AppState.addEventListener('change', state =>
         listener(state === 'active'),

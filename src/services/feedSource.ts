@@ -1,6 +1,6 @@
 import bundledFeed from '../../feed/feed.json';
 import {MAX_FEED_BYTES, readFeed} from '../lib/feed/readFeed';
-import type {Feed} from '../types/feed';
+import type {Feed} from '../lib/feed/records';
 import {fetchJson} from './fetchJson';
 
 const DEADLINE = 10_000;

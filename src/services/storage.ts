@@ -1,20 +1,20 @@
 import {createMMKV, deleteMMKV, type MMKV} from 'react-native-mmkv';
 
-export type Shelf = {
-  read: (key: string) => string | undefined;
+export type KeyValueStore = {
+  get: (key: string) => string | undefined;
   /** False if the value was not stored. */
-  write: (key: string, value: string) => boolean;
+  set: (key: string, value: string) => boolean;
 };
 
-/** The storage as it stands between two wipes. Once wiped it refuses every write. */
-export type Shelves = {
-  records: Shelf;
-  caches: Shelf;
-  isWiped: () => boolean;
-  wipe: () => void;
+/** The storage as it stands between two deletions. Once deleted it refuses every write. */
+export type StorageFiles = {
+  records: KeyValueStore;
+  caches: KeyValueStore;
+  isDeleted: () => boolean;
+  deleteAll: () => void;
 };
 
-export type Storage = {open: () => Shelves};
+export type Storage = {open: () => StorageFiles};
 
 function openFile(id: string): MMKV {
   return createMMKV({id, recoveryStrategy: 'recover-on-error'});
@@ -31,8 +31,8 @@ function trySet(file: MMKV, key: string, value: string | number): boolean {
 
 /**
  * Clearing an MMKV file leaves its text on disk, and deleting one that this
- * process has opened can crash it. So a wipe clears the files and moves on to
- * the next generation, and the old files are deleted here, at a cold start.
+ * process has opened can crash it. So a deletion clears the files and moves on
+ * to the next generation, and the old files are deleted here, at a cold start.
  */
 export function createStorage(): Storage {
   const index = openFile('index');
@@ -42,31 +42,30 @@ export function createStorage(): Storage {
     deleteMMKV(`caches-${old}`);
   }
 
-  function open(): Shelves {
+  function open(): StorageFiles {
     const generation = currentGeneration();
     const records = openFile(`records-${generation}`);
     const caches = openFile(`caches-${generation}`);
-    let wiped = false;
+    let isDeleted = false;
 
     function writeRecord(key: string, value: string): boolean {
       if (trySet(records, key, value)) return true;
-      // Out of room: the caches can be fetched again, the resident's records cannot.
       caches.clearAll();
       return trySet(records, key, value);
     }
 
     return {
       records: {
-        read: key => records.getString(key),
-        write: (key, value) => !wiped && writeRecord(key, value),
+        get: key => records.getString(key),
+        set: (key, value) => !isDeleted && writeRecord(key, value),
       },
       caches: {
-        read: key => caches.getString(key),
-        write: (key, value) => !wiped && trySet(caches, key, value),
+        get: key => caches.getString(key),
+        set: (key, value) => !isDeleted && trySet(caches, key, value),
       },
-      isWiped: () => wiped,
-      wipe() {
-        wiped = true;
+      isDeleted: () => isDeleted,
+      deleteAll() {
+        isDeleted = true;
         records.clearAll();
         caches.clearAll();
         trySet(index, 'generation', generation + 1);

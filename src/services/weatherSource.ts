@@ -1,6 +1,5 @@
-import {readForecast} from '../lib/forecast';
+import {readForecast, type WeatherDay} from '../lib/forecast';
 import type {Point} from '../types/feed';
-import type {WeatherDay} from '../types/weather';
 import {fetchJson} from './fetchJson';
 
 export type WeatherSource = {

@@ -1,27 +1,28 @@
 import * as v from 'valibot';
 
-import type {Shelf} from '../services/storage';
-import type {Favourite} from '../types/favourites';
-import {openRecordStore, type RecordStore} from './recordStore';
+import {favouriteSchema, type FavouriteTarget} from '../types/favourites';
+import {defineStore} from './defineStore';
 
-const schema = v.object({
-  items: v.array(
-    v.object({
-      id: v.string(),
-      targetType: v.picklist(['content', 'place']),
-      targetId: v.string(),
-      title: v.string(),
-      savedAt: v.string(),
-    }),
-  ),
-});
-
-export type Favourites = {items: Favourite[]};
-
-export function openFavourites(shelf: Shelf): RecordStore<Favourites> {
-  return openRecordStore<Favourites>(
-    shelf,
-    {key: 'favourites', version: 1, schema},
-    {items: []},
-  );
+function idOf({targetType, targetId}: FavouriteTarget): string {
+  return `${targetType}:${targetId}`;
 }
+
+/** Newest first. */
+export const openFavourites = defineStore({
+  key: 'favourites',
+  schema: v.object({items: v.array(favouriteSchema)}),
+  initial: {items: []},
+  actions({get, save}) {
+    const without = (target: FavouriteTarget): ReturnType<typeof get> => ({
+      items: get().items.filter(({id}) => id !== idOf(target)),
+    });
+    return {
+      add(target: FavouriteTarget) {
+        const savedAt = new Date().toISOString();
+        const added = {...target, id: idOf(target), savedAt};
+        save({items: [added, ...without(target).items]});
+      },
+      remove: (target: FavouriteTarget) => save(without(target)),
+    };
+  },
+});

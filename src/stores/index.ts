@@ -1,31 +1,26 @@
-import type {Shelf} from '../services/storage';
-import type {WasteCalendar} from '../types/waste';
-import {openCalendar, openDraft, type Draft} from './calendar';
-import {openFavourites, type Favourites} from './favourites';
-import {openNotifiedAlerts, type NotifiedAlerts} from './notifiedAlerts';
-import {openProfile, type Profile} from './profile';
-import {openPrompts, type Prompts} from './prompts';
-import type {RecordStore} from './recordStore';
-import {openSettings, type Settings} from './settings';
+import {openCalendar} from './calendar';
+import {openDraft} from './draft';
+import {openFavourites} from './favourites';
+import {openHistory} from './history';
+import {openNotifiedAlerts} from './notifiedAlerts';
+import {openProfile} from './profile';
+import {openSettings} from './settings';
 
-export type Stores = {
-  calendar: RecordStore<WasteCalendar>;
-  draft: RecordStore<Draft>;
-  settings: RecordStore<Settings>;
-  prompts: RecordStore<Prompts>;
-  notifiedAlerts: RecordStore<NotifiedAlerts>;
-  favourites: RecordStore<Favourites>;
-  profile: RecordStore<Profile>;
+const STORES = {
+  calendar: openCalendar,
+  draft: openDraft,
+  settings: openSettings,
+  history: openHistory,
+  notifiedAlerts: openNotifiedAlerts,
+  favourites: openFavourites,
+  profile: openProfile,
 };
 
-export function openStores(records: Shelf): Stores {
-  return {
-    calendar: openCalendar(records),
-    draft: openDraft(records),
-    settings: openSettings(records),
-    prompts: openPrompts(records),
-    notifiedAlerts: openNotifiedAlerts(records),
-    favourites: openFavourites(records),
-    profile: openProfile(records),
-  };
+export type StoreName = keyof typeof STORES;
+export type Stores = {[Name in StoreName]: ReturnType<(typeof STORES)[Name]>};
+
+export function openStores(...args: Parameters<typeof openCalendar>): Stores {
+  return Object.fromEntries(
+    Object.entries(STORES).map(([name, open]) => [name, open(...args)]),
+  ) as Stores;
 }

@@ -1,19 +1,18 @@
 import * as v from 'valibot';
 
-import type {Shelf} from '../services/storage';
-import {openRecordStore, type RecordStore} from './recordStore';
-
-const schema = v.object({
-  alerts: v.array(v.object({id: v.string(), notifiedAt: v.string()})),
-});
+import {defineStore} from './defineStore';
 
 /** Kept apart from the feed's cache, so that no new feed can make an alert new again. */
-export type NotifiedAlerts = v.InferOutput<typeof schema>;
-
-export function openNotifiedAlerts(shelf: Shelf): RecordStore<NotifiedAlerts> {
-  return openRecordStore<NotifiedAlerts>(
-    shelf,
-    {key: 'notifiedAlerts', version: 1, schema},
-    {alerts: []},
-  );
-}
+export const openNotifiedAlerts = defineStore({
+  key: 'notifiedAlerts',
+  schema: v.object({
+    alerts: v.array(v.object({id: v.string(), notifiedAt: v.string()})),
+  }),
+  initial: {alerts: []},
+  actions: ({get, note}) => ({
+    mark: (id: string) =>
+      note({
+        alerts: [...get().alerts, {id, notifiedAt: new Date().toISOString()}],
+      }),
+  }),
+});

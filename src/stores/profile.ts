@@ -1,19 +1,13 @@
 import * as v from 'valibot';
 
-import type {Shelf} from '../services/storage';
-import {openRecordStore, type RecordStore} from './recordStore';
+import {defineStore} from './defineStore';
 
-const schema = v.object({
-  displayName: v.string(),
-  photoUri: v.nullable(v.string()),
+export const openProfile = defineStore({
+  key: 'profile',
+  schema: v.object({displayName: v.string(), photoUri: v.nullable(v.string())}),
+  initial: {displayName: '', photoUri: null},
+  actions: ({save}) => ({
+    setName: (displayName: string) => save({displayName}),
+    setPhoto: (photoUri: string | null) => save({photoUri}),
+  }),
 });
-
-export type Profile = v.InferOutput<typeof schema>;
-
-export function openProfile(shelf: Shelf): RecordStore<Profile> {
-  return openRecordStore<Profile>(
-    shelf,
-    {key: 'profile', version: 1, schema},
-    {displayName: '', photoUri: null},
-  );
-}

@@ -1,20 +1,27 @@
 import * as v from 'valibot';
 
-import type {Shelf} from '../services/storage';
-import {openRecordStore, type RecordStore} from './recordStore';
+import {defineStore} from './defineStore';
 
-const schema = v.object({
-  homeMunicipalityId: v.nullable(v.string()),
-  alertsEnabled: v.boolean(),
-  disclaimerAcceptedAt: v.nullable(v.string()),
+export const openSettings = defineStore({
+  key: 'settings',
+  schema: v.object({
+    homeMunicipalityId: v.nullable(v.string()),
+    alertsEnabled: v.boolean(),
+    disclaimerAcceptedAt: v.nullable(v.string()),
+  }),
+  initial: {
+    homeMunicipalityId: null,
+    alertsEnabled: true,
+    disclaimerAcceptedAt: null,
+  },
+  actions: ({save}) => ({
+    acceptDisclaimer: (homeMunicipalityId: string | null) =>
+      save({
+        homeMunicipalityId,
+        disclaimerAcceptedAt: new Date().toISOString(),
+      }),
+    setHomeTown: (homeMunicipalityId: string | null) =>
+      save({homeMunicipalityId}),
+    setAlertsEnabled: (alertsEnabled: boolean) => save({alertsEnabled}),
+  }),
 });
-
-export type Settings = v.InferOutput<typeof schema>;
-
-export function openSettings(shelf: Shelf): RecordStore<Settings> {
-  return openRecordStore<Settings>(
-    shelf,
-    {key: 'settings', version: 1, schema},
-    {homeMunicipalityId: null, alertsEnabled: true, disclaimerAcceptedAt: null},
-  );
-}

@@ -1,7 +1,11 @@
-export type FavouriteTarget = {
-  targetType: 'content' | 'place';
-  targetId: string;
-  title: string;
-};
+import * as v from 'valibot';
 
-export type Favourite = FavouriteTarget & {id: string; savedAt: string};
+export const favouriteSchema = v.object({
+  id: v.string(),
+  targetType: v.picklist(['content', 'place']),
+  targetId: v.string(),
+  title: v.string(),
+  savedAt: v.string(),
+});
+export type Favourite = v.InferOutput<typeof favouriteSchema>;
+export type FavouriteTarget = Omit<Favourite, 'id' | 'savedAt'>;

@@ -1,16 +1,19 @@
-import type {Point} from './feed';
+import * as v from 'valibot';
 
 export const PLACE_KINDS = ['townhall', 'hospital', 'recycling'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
-export type Place = Point & {
-  id: string;
-  kind: PlaceKind;
+export const placeSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(PLACE_KINDS),
   /** Empty when OpenStreetMap has none: screens then show the kind. */
-  name: string;
-  address?: string;
-  openingHours?: string;
-  phone?: string;
-};
+  name: v.string(),
+  lat: v.number(),
+  lon: v.number(),
+  address: v.optional(v.string()),
+  openingHours: v.optional(v.string()),
+  phone: v.optional(v.pipe(v.string(), v.regex(/^\+?\d+$/))),
+});
+export type Place = v.InferOutput<typeof placeSchema>;
 
 export type Box = {south: number; west: number; north: number; east: number};

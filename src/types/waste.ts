@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** 1 is Monday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -13,12 +15,28 @@ export const WASTE_TYPES = [
 ] as const;
 export type WasteType = (typeof WASTE_TYPES)[number];
 
-export type WasteKind = {wasteType: WasteType; customLabel?: string};
+/** "HH:MM" */
+export const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 
-/** `weekday` is the day of the collection, not of the reminder. */
-export type WasteEntry = WasteKind & {id: string; weekday: Weekday};
+const entrySchema = v.pipe(
+  v.object({
+    id: v.string(),
+    /** The day of the collection, not of the reminder. */
+    weekday: v.picklist(WEEKDAYS),
+    wasteType: v.picklist(WASTE_TYPES),
+    customLabel: v.optional(v.string()),
+  }),
+  v.check(
+    ({wasteType, customLabel}) => (wasteType === 'other') === !!customLabel,
+  ),
+);
+export type WasteEntry = v.InferOutput<typeof entrySchema>;
+export type WasteKind = Pick<WasteEntry, 'wasteType' | 'customLabel'>;
 
-/** What the resident edits on the Waste screen. `time` is "HH:MM". */
-export type WastePlan = {entries: WasteEntry[]; enabled: boolean; time: string};
-
-export type WasteCalendar = WastePlan & {notificationIds: string[]};
+/** What the resident edits. */
+export const planSchema = v.object({
+  entries: v.array(entrySchema),
+  enabled: v.boolean(),
+  time: v.pipe(v.string(), v.regex(TIME_OF_DAY)),
+});
+export type WastePlan = v.InferOutput<typeof planSchema>;

@@ -15,7 +15,7 @@ describe('the weekly trigger that reaches the native module', () => {
   ] as const)('numbers our weekday %i as %i', async (ours, weekday) => {
     const {phone, app} = await install();
     phone.access.allow();
-    await app.guide.services.notifier.schedule(ours, '19:05', 'Body', {
+    await app.runtime.services.notifier.schedule(ours, '19:05', 'Body', {
       title: 'Title',
     });
     expect([...phone.alarms.listed.values()]).toEqual([
@@ -55,7 +55,7 @@ describe('the weekly trigger that reaches the native module', () => {
       const {phone, app} = await install();
       phone.access.allow();
       await expect(
-        app.guide.services.notifier.schedule(1, time, 'Body'),
+        app.runtime.services.notifier.schedule(1, time, 'Body'),
       ).rejects.toThrow('HH:MM');
       expect(phone.alarms.listed.size).toBe(0);
     },
@@ -71,7 +71,7 @@ test('a reminder is shown while the app is in the foreground', async () => {
 
 test("the test reminder is shown at once, on the reminders' channel", async () => {
   const {phone, app} = await install();
-  expect(await app.session.reminders.sendTest()).toBe(true);
+  expect(await app.userData.reminders.sendTest()).toBe(true);
   await settle();
   expect([...phone.tray.values()]).toMatchObject([
     {
@@ -85,7 +85,7 @@ test("the test reminder is shown at once, on the reminders' channel", async () =
 test('the test reminder says so when the phone would hide it', async () => {
   const {phone, app} = await install();
   phone.access.answer = 'deny';
-  expect(await app.session.reminders.sendTest()).toBe(false);
+  expect(await app.userData.reminders.sendTest()).toBe(false);
 });
 
 test('only Android has channels, both of high importance', async () => {

@@ -1,7 +1,7 @@
 import {installPhone} from './phone/nativeModules';
 
-import {createGuide, type Guide} from '../../src/runtime/createRuntime';
-import type {Session} from '../../src/runtime/userData';
+import {createRuntime, type Runtime} from '../../src/runtime/createRuntime';
+import type {UserData} from '../../src/runtime/userData';
 import type {Services} from '../../src/services';
 import {createNotifier} from '../../src/services/notifier/createNotifier';
 import type {Storage} from '../../src/services/storage';
@@ -12,21 +12,21 @@ import {settle} from './phone/process';
 function storageOn({disk, process}: Phone): Storage {
   return {
     open() {
-      let isWiped = false;
-      const shelf = (name: string) => ({
-        read: (key: string) => disk.get(`${name}/${key}`),
-        write(key: string, value: string) {
-          if (isWiped || !process.step()) return false;
+      let isDeleted = false;
+      const file = (name: string) => ({
+        get: (key: string) => disk.get(`${name}/${key}`),
+        set(key: string, value: string) {
+          if (isDeleted || !process.step()) return false;
           disk.set(`${name}/${key}`, value);
           return true;
         },
       });
       return {
-        records: shelf('records'),
-        caches: shelf('caches'),
-        isWiped: () => isWiped,
-        wipe() {
-          isWiped = true;
+        records: file('records'),
+        caches: file('caches'),
+        isDeleted: () => isDeleted,
+        deleteAll() {
+          isDeleted = true;
           if (process.step()) disk.clear();
         },
       };
@@ -36,26 +36,26 @@ function storageOn({disk, process}: Phone): Storage {
 
 /** The real app without its screens, installed on a simulated phone. */
 export class App {
-  guide!: Guide;
+  runtime!: Runtime;
   private setActive: (isActive: boolean) => void = () => {};
 
   constructor(readonly phone: Phone) {}
 
-  get session(): Session {
-    return this.guide.state.getState().session;
+  get userData(): UserData {
+    return this.runtime.current.getState().userData;
   }
 
   get plan(): WastePlan {
-    const {entries, enabled, time} = this.session.stores.calendar.getState();
+    const {entries, enabled, time} = this.userData.stores.calendar.getState();
     return {entries, enabled, time};
   }
 
   get accessProblem() {
-    return this.session.permission.problems.getState().reminder;
+    return this.userData.permission.problems.getState().reminder;
   }
 
   get hasFailed(): boolean {
-    return this.session.reminders.health.getState().hasFailed;
+    return this.userData.reminders.status.getState().hasFailed;
   }
 
   /** Launches the app, or brings it to the foreground if it is running. */
@@ -89,8 +89,8 @@ export class App {
         },
       },
     };
-    this.guide = createGuide(services as Services);
-    this.guide.start();
+    this.runtime = createRuntime(services as Services);
+    this.runtime.start();
   }
 
   leave(): void {
@@ -100,7 +100,7 @@ export class App {
 
   /** Does not wait on the save itself, which never ends if the app dies. */
   async save(plan: WastePlan): Promise<void> {
-    void this.session.reminders.save(plan);
+    void this.userData.reminders.save(plan);
     await settle();
   }
 
@@ -114,7 +114,7 @@ export class App {
   }
 
   async erase(): Promise<void> {
-    void this.guide.eraseEverything();
+    void this.runtime.deleteAllData();
     await settle();
   }
 }

@@ -74,7 +74,7 @@ test.each(['running', 'killed'])(
   async state => {
     const {phone, app} = await install();
     const onTap = jest.fn();
-    const listen = () => app.guide.services.notifier.onTap(onTap);
+    const listen = () => app.runtime.services.notifier.onTap(onTap);
     let stop = listen();
     await app.save(planOf({mon: ['paper']}));
     for (const sunday of ['2027-01-10', '2027-01-17']) {

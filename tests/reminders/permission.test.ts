@@ -22,7 +22,7 @@ test('8: allowing in Settings after a refusal needs no second Save', async () =>
   phone.access.answer = 'deny';
   await app.save(plan);
   expect(app.accessProblem).toBe(IS_ANDROID ? 'refused' : 'refusedForGood');
-  await app.session.reminders.askPermission();
+  await app.userData.reminders.askPermission();
   expect(app.accessProblem).toBe('refusedForGood');
 
   app.leave();
@@ -52,7 +52,7 @@ if (IS_ANDROID) {
     app.leave();
     phone.access.setChannelBlocked('reminder', true);
     await app.open();
-    expect(app.session.permission.problems.getState()).toEqual({
+    expect(app.userData.permission.problems.getState()).toEqual({
       reminder: 'channelBlocked',
     });
     phone.access.setChannelBlocked('reminder', false);

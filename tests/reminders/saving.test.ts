@@ -47,7 +47,7 @@ test('4: ten launches and three saves leave one request a collection day', async
     await app.open();
   }
   expect(phone.alarms.listed.size).toBe(6);
-  expect(app.session.stores.calendar.getState().notificationIds).toEqual(
+  expect(app.userData.stores.calendar.getState().notificationIds).toEqual(
     [...phone.alarms.listed.keys()].sort(),
   );
 });
@@ -85,13 +85,13 @@ test('11: a rejected add keeps the calendar and the other days, and Retry mends 
   const {phone, app} = await install();
   const plan = planOf(SIX_DAYS);
   phone.rejectsAdd = ({content}) => content.title === 'Tuesday collection';
-  await expect(app.session.reminders.save(plan)).resolves.toBe(true);
+  await expect(app.userData.reminders.save(plan)).resolves.toBe(true);
   expect(app.plan).toEqual(plan);
   expect(app.hasFailed).toBe(true);
   expect(phone.alarms.listed.size).toBe(5);
 
   phone.rejectsAdd = () => false;
-  await app.session.reminders.repair();
+  await app.userData.reminders.sync();
   expect(app.hasFailed).toBe(false);
   await expectWeekOf(plan, phone);
 });

@@ -3,7 +3,7 @@ import {install, type App} from './app';
 import {act, renderHook} from '@testing-library/react-native';
 import type {PropsWithChildren} from 'react';
 
-import {GuideContext, SessionContext} from '../../src/hooks/useGuide';
+import {RuntimeContext} from '../../src/contexts/RuntimeContext';
 import {useTonight} from '../../src/hooks/useTonight';
 import {planOf} from './plans';
 
@@ -13,9 +13,9 @@ const GLASS = {weekday: 4, entries: [{wasteType: 'glass'}]};
 function renderTonight(app: App, view: Parameters<typeof useTonight>[0]) {
   function Providers({children}: PropsWithChildren) {
     return (
-      <GuideContext value={app.guide}>
-        <SessionContext value={app.session}>{children}</SessionContext>
-      </GuideContext>
+      <RuntimeContext value={{...app.runtime, ...app.userData}}>
+        {children}
+      </RuntimeContext>
     );
   }
   return renderHook(useTonight, {initialProps: view, wrapper: Providers});

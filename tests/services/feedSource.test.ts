@@ -2,10 +2,9 @@ import {QueryClient} from '@tanstack/react-query';
 import type {RequestListener} from 'node:http';
 import {gzipSync} from 'node:zlib';
 
-import {cachedQuery} from '../../src/stores/cachedQuery';
-import {feedCache} from '../../src/stores/feedCache';
+import {feedQuery} from '../../src/stores/feedQuery';
 import {createFeedSource} from '../../src/services/feedSource';
-import type {Shelf} from '../../src/services/storage';
+import type {KeyValueStore} from '../../src/services/storage';
 import {fakeTimeouts, serveOnLoopback} from './loopback';
 import {contact, sampleFeed} from './sampleFeed';
 
@@ -15,15 +14,11 @@ const huge = next.padEnd(10_000_001);
 
 afterEach(() => jest.useRealTimers());
 
-function launch(shelf: Shelf) {
+function launch(caches: KeyValueStore) {
   const client = new QueryClient({
     defaultOptions: {queries: {retry: false, gcTime: Infinity}},
   });
-  const query = cachedQuery(
-    shelf,
-    feedCache,
-    createFeedSource(server.url).load,
-  );
+  const query = feedQuery(createFeedSource(server.url), caches);
   const state = client
     .getQueryCache()
     .build(client, client.defaultQueryOptions(query));
@@ -38,20 +33,20 @@ function launch(shelf: Shelf) {
 
 async function withCache() {
   const stored = new Map<string, string>();
-  const shelf: Shelf = {
-    read: key => stored.get(key),
-    write: (key, value) => Boolean(stored.set(key, value)),
+  const caches: KeyValueStore = {
+    get: key => stored.get(key),
+    set: (key, value) => Boolean(stored.set(key, value)),
   };
-  const app = launch(shelf);
+  const app = launch(caches);
   const cached = await app.refresh((_, reply) =>
     reply.end(JSON.stringify(sampleFeed())),
   );
   return {
     ...app,
-    shelf,
+    caches,
     expectCacheIntact() {
       expect(app.shown()).toEqual(cached);
-      expect(launch(shelf).shown()).toMatchObject(cached);
+      expect(launch(caches).shown()).toMatchObject(cached);
     },
   };
 }
@@ -126,7 +121,7 @@ test('a good file replaces the cache, without its one bad record', async () => {
     contacts: [{id: 'bad'}, contact],
   });
   await app.refresh((_, reply) => reply.end(`\uFEFF${JSON.stringify(feed)}`));
-  expect(launch(app.shelf).shown()?.value).toMatchObject({
+  expect(launch(app.caches).shown()?.value).toMatchObject({
     feedVersion: 'two',
     contacts: [{id: 'hall'}],
   });

@@ -3,23 +3,16 @@ import {
   type UndefinedInitialDataOptions,
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {useStore} from 'zustand';
 
-import type {Feed} from '../../types/feed';
-import {useGuide, useSession} from '../useGuide';
-import {cachedQuery, type Fetched} from '../../stores/cachedQuery';
-import {feedCache} from '../../stores/feedCache';
+import type {Feed} from '../../lib/feed/records';
+import type {Fetched} from '../../stores/cachedQuery';
+import {feedQuery} from '../../stores/feedQuery';
+import {useRuntime} from '../useRuntime';
+import {useSettings} from '../useStores';
 
 function useFeedQuery(): UndefinedInitialDataOptions<Fetched<Feed>> {
-  const {services, state} = useGuide();
-  const {caches} = useSession().shelves;
-  const shelf = services.feed.isBuiltIn ? undefined : caches;
-  return cachedQuery(shelf, feedCache, async signal => {
-    const feed = await services.feed.load(signal);
-    // An alert may have begun since the clock last moved.
-    state.setState({now: new Date()});
-    return feed;
-  });
+  const {services, files} = useRuntime();
+  return feedQuery(services.feed, files.caches);
 }
 
 export type FeedView = {
@@ -45,17 +38,20 @@ export function useFeed(): FeedView {
 
 /** Refreshes at launch and, once stale, on foreground; then notifies the new alerts. */
 export function useFeedUpdates(): void {
-  const {stores, notifyAlerts} = useSession();
+  const {notifyAlerts, clock} = useRuntime();
   const {data, isSuccess, isFetchedAfterMount} = useQuery({
     ...useFeedQuery(),
     refetchOnMount: 'always',
     refetchOnReconnect: query => query.state.status !== 'error' || 'always',
   });
-  const settings = useStore(stores.settings);
+  const settings = useSettings();
   // Not from the cache, which may hold an alert that has since been withdrawn.
   const refreshed = isSuccess && isFetchedAfterMount ? data : undefined;
 
   useEffect(() => {
-    if (refreshed) void notifyAlerts(refreshed.value.alerts);
-  }, [notifyAlerts, refreshed, settings]);
+    if (!refreshed) return;
+    // An alert may have begun since the clock last moved.
+    clock.tick();
+    void notifyAlerts(refreshed.value.alerts);
+  }, [clock, notifyAlerts, refreshed, settings]);
 }

@@ -1,19 +1,15 @@
 import {useQuery} from '@tanstack/react-query';
 import * as v from 'valibot';
 
-import {daysToShow, weatherDaySchema} from '../../lib/forecast';
+import type {Municipality} from '../../lib/feed/records';
+import {
+  daysToShow,
+  weatherDaySchema,
+  type WeatherDay,
+} from '../../lib/forecast';
 import {DAY, HOUR} from '../../lib/time';
-import type {Municipality} from '../../types/feed';
-import type {WeatherDay} from '../../types/weather';
-import {useGuide, useNow, useSession} from '../useGuide';
-import {ageOf, cachedQuery} from '../../stores/cachedQuery';
-
-const weatherCache = {
-  key: 'weather',
-  version: 1,
-  freshFor: HOUR,
-  schema: v.array(weatherDaySchema),
-};
+import {ageOf, cachedQuery, QUERY_KEYS} from '../../stores/cachedQuery';
+import {useNow, useRuntime} from '../useRuntime';
 
 export type WeatherView = {
   /** Empty when there is nothing recent enough to show. */
@@ -24,14 +20,16 @@ export type WeatherView = {
 };
 
 export function useWeather(town: Municipality): WeatherView {
-  const {services} = useGuide();
+  const {services, files} = useRuntime();
   const now = useNow();
   const {data, isFetching, refetch} = useQuery({
-    ...cachedQuery(
-      useSession().shelves.caches,
-      {...weatherCache, subject: town.id},
-      signal => services.weather.load(town, signal),
-    ),
+    ...cachedQuery(files.caches, {
+      key: QUERY_KEYS.weather,
+      subject: town.id,
+      schema: v.array(weatherDaySchema),
+      freshFor: HOUR,
+      load: signal => services.weather.load(town, signal),
+    }),
     refetchInterval: HOUR,
   });
   const age = data ? ageOf(data, now.getTime()) : Infinity;

@@ -1,6 +1,7 @@
-import type {CivicAlert, ContentCategory, ContentItem} from '../../types/feed';
+import type {ContentCategory} from '../../types/feed';
 import {romeDate} from '../rome';
 import {compareText} from '../text';
+import type {CivicAlert, ContentItem} from './records';
 
 /** A record with no town concerns every town. */
 export function concerns(

@@ -1,11 +1,8 @@
-import {
-  CONTACT_CATEGORIES,
-  type Contact,
-  type ContactCategory,
-} from '../../types/feed';
+import {CONTACT_CATEGORIES, type ContactCategory} from '../../types/feed';
 import type {Place} from '../../types/places';
-import {concerns} from './content';
 import {fold} from '../text';
+import {concerns} from './content';
+import type {Contact} from './records';
 
 export const EMERGENCY_NUMBERS = ['112', '113', '115', '118'] as const;
 

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import type {Feed} from '../../types/feed';
 import {line} from './fields';
 import {
   alertRules,
@@ -8,6 +7,7 @@ import {
   contentRules,
   municipalityRules,
   type Fault,
+  type Feed,
   type RecordRules,
 } from './records';
 

@@ -4,10 +4,6 @@ import {
   CONTACT_CATEGORIES,
   CONTENT_CATEGORIES,
   TOWN_GROUPS,
-  type CivicAlert,
-  type Contact,
-  type ContentItem,
-  type Municipality,
   type Point,
 } from '../../types/feed';
 import type {Box} from '../../types/places';
@@ -49,72 +45,91 @@ function eventFaults({category, startsAt, endsAt}: ContentItem): Fault[] {
   return endsAt && endsAt < startsAt ? [['endsAt', 'is before startsAt']] : [];
 }
 
+const municipalitySchema = v.object(
+  {
+    id: field.istatCode,
+    name: field.line,
+    lat: field.degrees,
+    lon: field.degrees,
+    group: field.oneOf(TOWN_GROUPS),
+    isAnchor: field.yesOrNo,
+  },
+  MISSING,
+);
+export type Municipality = v.InferOutput<typeof municipalitySchema>;
+
 export const municipalityRules: RecordRules<Municipality> = {
-  schema: v.object(
-    {
-      id: field.istatCode,
-      name: field.line,
-      lat: field.degrees,
-      lon: field.degrees,
-      group: field.oneOf(TOWN_GROUPS),
-      isAnchor: field.yesOrNo,
-    },
-    MISSING,
-  ),
+  schema: municipalitySchema,
   faults: town => pointFaults(town, CAMPANIA, 'Campania'),
 };
 
-export const contactRules: RecordRules<Contact> = {
-  schema: v.object(
-    {
-      id: field.line,
-      municipalityId: field.townOrAll,
-      category: field.oneOf(CONTACT_CATEGORIES),
-      name: field.line,
-      phone: field.phone,
-      notes: field.optional(field.line),
-      sourceName: field.line,
-    },
-    MISSING,
-  ),
-};
+const contactSchema = v.object(
+  {
+    id: field.line,
+    municipalityId: field.townOrAll,
+    category: field.oneOf(CONTACT_CATEGORIES),
+    name: field.line,
+    phone: field.phone,
+    notes: field.optional(field.line),
+    sourceName: field.line,
+  },
+  MISSING,
+);
+export type Contact = v.InferOutput<typeof contactSchema>;
+
+export const contactRules: RecordRules<Contact> = {schema: contactSchema};
+
+const contentSchema = v.object(
+  {
+    id: field.line,
+    category: field.oneOf(CONTENT_CATEGORIES),
+    title: field.line,
+    summary: field.line,
+    body: field.paragraphs,
+    municipalityId: field.townOrAll,
+    publishedAt: field.moment('start'),
+    startsAt: field.optional(field.moment('start')),
+    endsAt: field.optional(field.moment('end')),
+    place: field.optional(field.line),
+    lat: field.optional(field.degrees),
+    lon: field.optional(field.degrees),
+    imageUrl: field.optional(field.imageLink),
+    sourceName: field.line,
+    sourceUrl: field.webLink,
+  },
+  MISSING,
+);
+/** Its times, like an alert's, are UTC in `toISOString` form, so they sort as text. */
+export type ContentItem = v.InferOutput<typeof contentSchema>;
 
 export const contentRules: RecordRules<ContentItem> = {
-  schema: v.object(
-    {
-      id: field.line,
-      category: field.oneOf(CONTENT_CATEGORIES),
-      title: field.line,
-      summary: field.line,
-      body: field.paragraphs,
-      municipalityId: field.townOrAll,
-      publishedAt: field.moment('start'),
-      startsAt: field.optional(field.moment('start')),
-      endsAt: field.optional(field.moment('end')),
-      place: field.optional(field.line),
-      lat: field.optional(field.degrees),
-      lon: field.optional(field.degrees),
-      imageUrl: field.optional(field.imageLink),
-      sourceName: field.line,
-      sourceUrl: field.webLink,
-    },
-    MISSING,
-  ),
+  schema: contentSchema,
   faults: item => [...eventFaults(item), ...pointFaults(item, ITALY, 'Italy')],
 };
 
+const alertSchema = v.object(
+  {
+    id: field.line,
+    municipalityId: field.townOrAll,
+    title: field.line,
+    text: field.paragraphs,
+    validFrom: field.moment('start'),
+    validTo: field.moment('end'),
+  },
+  MISSING,
+);
+export type CivicAlert = v.InferOutput<typeof alertSchema>;
+
 export const alertRules: RecordRules<CivicAlert> = {
-  schema: v.object(
-    {
-      id: field.line,
-      municipalityId: field.townOrAll,
-      title: field.line,
-      text: field.paragraphs,
-      validFrom: field.moment('start'),
-      validTo: field.moment('end'),
-    },
-    MISSING,
-  ),
+  schema: alertSchema,
   faults: ({validFrom, validTo}) =>
     validTo <= validFrom ? [['validTo', 'is not after validFrom']] : [],
+};
+
+export type Feed = {
+  feedVersion: string;
+  municipalities: Municipality[];
+  contacts: Contact[];
+  content: ContentItem[];
+  alerts: CivicAlert[];
 };

@@ -1,6 +1,6 @@
 import type {Weekday} from '../../types/waste';
 
-export type HoursWords = {
+export type HoursMessages = {
   weekday: (weekday: Weekday) => string;
   holidays: string;
   closed: string;
@@ -12,7 +12,7 @@ const WORD = new RegExp(`${DAYS.join('|')}|PH|off|closed`, 'g');
 const CLOCK_RANGE = /\d\d?:\d\d-\d\d?:\d\d/g;
 
 /** The common forms of OpenStreetMap's `opening_hours`, a rule a line; any other as written. */
-export function describeHours(written: string, words: HoursWords): string {
+export function describeHours(written: string, words: HoursMessages): string {
   if (written === '24/7') return words.always;
   if (/[^\s,;-]/.test(written.replace(WORD, '').replace(CLOCK_RANGE, ''))) {
     return written;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import {PLACE_KINDS, type Box, type Place} from '../../types/places';
-import {metresBetween} from './geo';
 import {normalisePhone} from '../phone';
 import {fold} from '../text';
+import {metresBetween} from './geo';
 
 /** A node and an outline this close, of one kind and name, are one place. */
 const SAME_PLACE_METRES = 200;

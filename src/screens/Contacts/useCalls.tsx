@@ -4,8 +4,8 @@ import {defineMessages, useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import type {TappableProps} from '../../components/Tappable';
-import {useServices} from '../../contexts/services';
 import {useHandOff} from '../../hooks/useHandOff';
+import {useServices} from '../../hooks/useRuntime';
 import {common} from '../../i18n/common';
 import {displayPhone} from '../../lib/phone';
 

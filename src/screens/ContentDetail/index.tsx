@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ExternalLink} from '../../components/ExternalLink';
-import {FeedImage} from './FeedImage';
 import {FeedStatus} from '../../components/FeedStatus';
 import {layout} from '../../components/layout';
 import {Page} from '../../components/Page';
@@ -16,6 +15,7 @@ import {common, commonPhrases} from '../../i18n/common';
 import {contentWhen} from '../../i18n/content';
 import type {StackProps} from '../../types/routes';
 import {Unavailable} from '../Unavailable';
+import {FeedImage} from './FeedImage';
 
 const m = defineMessages({
   map: {id: 'contentDetail.map', defaultMessage: 'Open on map'},

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -10,11 +9,12 @@ import {Icon, icons} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {ReminderWarning} from '../../components/ReminderWarning';
 import {Tappable} from '../../components/Tappable';
-import {useNow, useSession} from '../../hooks/useGuide';
-import {useHasUnsavedEdits} from '../../hooks/useWasteDraft';
-import {wasteLine, wasteWords} from '../../i18n/waste';
-import {collectionToday, nextCollection} from '../../lib/waste/collections';
+import {useHasUnsavedEdits} from '../../hooks/useDraft';
+import {useNow} from '../../hooks/useRuntime';
+import {useCalendar} from '../../hooks/useStores';
+import {wasteLine, wasteMessages} from '../../i18n/waste';
 import {binColors, colors, spacing} from '../../lib/theme';
+import {collectionToday, nextCollection} from '../../lib/waste/collections';
 
 const m = defineMessages({
   heading: {id: 'collectionCard.heading', defaultMessage: 'Waste collection'},
@@ -25,7 +25,7 @@ export function CollectionCard(): ReactElement {
   const intl = useIntl();
   const {formatMessage: t} = intl;
   const navigation = useNavigation();
-  const {entries, enabled} = useStore(useSession().stores.calendar);
+  const {entries, enabled} = useCalendar();
   const isUnsaved = useHasUnsavedEdits();
   const now = useNow();
   const today = collectionToday(entries, now);
@@ -74,9 +74,12 @@ export function CollectionCard(): ReactElement {
           </View>
         )}
         {next && !enabled && (
-          <Banner icon="notifications-off" text={t(wasteWords.switchedOff)} />
+          <Banner
+            icon="notifications-off"
+            text={t(wasteMessages.switchedOff)}
+          />
         )}
-        {isUnsaved && <Banner icon="edit" text={t(wasteWords.unsaved)} />}
+        {isUnsaved && <Banner icon="edit" text={t(wasteMessages.unsaved)} />}
       </Tappable>
       <ReminderWarning />
     </View>

@@ -9,15 +9,15 @@ import {ExternalLink} from '../../components/ExternalLink';
 import {Icon} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {useWeather} from '../../hooks/queries/weather';
-import {useNow} from '../../hooks/useGuide';
+import {useNow} from '../../hooks/useRuntime';
 import {common} from '../../i18n/common';
-import {wasteWords, weekdayName} from '../../i18n/waste';
+import {wasteMessages, weekdayName} from '../../i18n/waste';
+import type {Municipality} from '../../lib/feed/records';
 import {CREDIT_LINKS} from '../../lib/links';
 import {romeDate} from '../../lib/rome';
 import {capitalise} from '../../lib/text';
 import {colors} from '../../lib/theme';
 import {weekdayOf} from '../../lib/waste/week';
-import type {Municipality} from '../../types/feed';
 import {skyOf} from './sky';
 
 const m = defineMessages({
@@ -43,7 +43,7 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
   const today = romeDate(useNow().getTime());
   const dayName = (date: string): string =>
     date === today
-      ? t(wasteWords.today)
+      ? t(wasteMessages.today)
       : capitalise(weekdayName(intl, weekdayOf(new Date(`${date}T12:00`))));
 
   return (
@@ -54,7 +54,7 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
           <Icon name={skyOf(code).icon} color={colors.blue} />
           <View style={layout.fill}>
             <AppText>{dayName(date)}</AppText>
-            <AppText variant="small">{t(skyOf(code).words)}</AppText>
+            <AppText variant="small">{t(skyOf(code).name)}</AppText>
           </View>
           <AppText
             variant="strong"

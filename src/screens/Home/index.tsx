@@ -1,18 +1,22 @@
+import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 
 import {AfterFirstPaint} from '../../components/AfterFirstPaint';
-import {RefreshablePage} from './RefreshablePage';
-import {useSession} from '../../hooks/useGuide';
+import {QUERY_KEYS} from '../../stores/cachedQuery';
 import {CollectionCard} from './CollectionCard';
 import {LocalNews} from './LocalNews';
+import {RefreshablePage} from './RefreshablePage';
 
 export function Home(): ReactElement {
-  const {queryClient} = useSession();
+  const queryClient = useQueryClient();
   const refresh = (): Promise<unknown> =>
     Promise.all([
-      queryClient.refetchQueries({queryKey: ['feed']}, {cancelRefetch: false}),
+      queryClient.refetchQueries(
+        {queryKey: [QUERY_KEYS.feed]},
+        {cancelRefetch: false},
+      ),
       queryClient.refetchQueries({
-        queryKey: ['weather'],
+        queryKey: [QUERY_KEYS.weather],
         type: 'active',
         stale: true,
       }),

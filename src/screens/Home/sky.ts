@@ -35,9 +35,9 @@ const SKIES: [codes: number[], MessageDescriptor, IconName][] = [
 
 /** A WMO weather code in words and an icon. */
 export function skyOf(code: number): {
-  words: MessageDescriptor;
+  name: MessageDescriptor;
   icon: IconName;
 } {
   const sky = SKIES.find(([codes]) => codes.includes(code));
-  return {words: sky?.[1] ?? m.unknown, icon: sky?.[2] ?? 'help-outline'};
+  return {name: sky?.[1] ?? m.unknown, icon: sky?.[2] ?? 'help-outline'};
 }

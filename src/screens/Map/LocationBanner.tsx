@@ -4,8 +4,8 @@ import {defineMessages, useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useHandOff} from '../../hooks/useHandOff';
-import type {LocationProblem} from './usePosition';
 import {common} from '../../i18n/common';
+import type {LocationProblem} from './usePosition';
 
 const m = defineMessages({
   off: {

@@ -10,10 +10,10 @@ import {FeedStatus} from '../../components/FeedStatus';
 import {layout} from '../../components/layout';
 import {useFeed} from '../../hooks/queries/feed';
 import type {PlacesView} from '../../hooks/queries/places';
-import type {LocationProblem} from './usePosition';
 import {common} from '../../i18n/common';
 import {PLACE_KINDS, type PlaceKind} from '../../types/places';
 import {LocationBanner} from './LocationBanner';
+import type {LocationProblem} from './usePosition';
 
 const m = defineMessages({
   townhall: {id: 'map.townhall', defaultMessage: 'Town halls'},

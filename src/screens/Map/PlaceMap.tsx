@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import MapView, {Marker, type Region} from 'react-native-maps';
 
-import type {Point} from '../../types/feed';
 import {layout} from '../../components/layout';
+import type {Point} from '../../types/feed';
 
 export type Pin = Point & {id: string; name: string; color: string};
 

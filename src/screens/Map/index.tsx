@@ -8,22 +8,22 @@ import {ExternalLink} from '../../components/ExternalLink';
 import {icons} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
-import {PlaceMap} from './PlaceMap';
-import {useServices} from '../../contexts/services';
 import {useFeed} from '../../hooks/queries/feed';
 import {usePlaces} from '../../hooks/queries/places';
 import {useHomeTown} from '../../hooks/useHomeTown';
-import {usePosition} from './usePosition';
+import {useServices} from '../../hooks/useRuntime';
 import {common} from '../../i18n/common';
 import {distanceText, placeName} from '../../i18n/places';
-import {boxAround, isInside, nearestFirst} from '../../lib/places/geo';
 import {CREDIT_LINKS} from '../../lib/links';
+import {boxAround, isInside, nearestFirst} from '../../lib/places/geo';
 import {pinColors, spacing} from '../../lib/theme';
 import type {Point} from '../../types/feed';
 import type {Place, PlaceKind} from '../../types/places';
 import type {MapTarget, TabRoutes} from '../../types/routes';
 import {MapControls} from './MapControls';
+import {PlaceMap} from './PlaceMap';
 import {PlaceSheet} from './PlaceSheet';
+import {usePosition} from './usePosition';
 
 const SPOT = 'spot';
 

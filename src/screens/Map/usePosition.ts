@@ -1,8 +1,7 @@
 import {useEffect, useState} from 'react';
 
-import {useServices} from '../../contexts/services';
+import {useIsInForeground, useServices} from '../../hooks/useRuntime';
 import type {Point} from '../../types/feed';
-import {useGuideState} from '../../hooks/useGuide';
 
 const FIX_DEADLINE = 15_000;
 
@@ -15,7 +14,7 @@ export type Whereabouts = {position?: Point; problem?: LocationProblem};
  */
 export function usePosition(isWanted: boolean): Whereabouts {
   const {locator} = useServices();
-  const isActive = useGuideState(state => state.isActive);
+  const isActive = useIsInForeground();
   const [whereabouts, setWhereabouts] = useState<Whereabouts>({});
 
   useEffect(() => {

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
-import {useStore} from 'zustand';
 
 import {AccessBanner} from '../../components/AccessBanner';
 import {AppText} from '../../components/AppText';
@@ -14,10 +13,11 @@ import {Page} from '../../components/Page';
 import {Sheet} from '../../components/Sheet';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useFeed} from '../../hooks/queries/feed';
-import {useFeedback} from '../../hooks/useFeedback';
-import {useGuide, useSession} from '../../hooks/useGuide';
 import {useHandOff} from '../../hooks/useHandOff';
 import {useHomeTown} from '../../hooks/useHomeTown';
+import {useAccessProblem} from '../../hooks/useReminders';
+import {useDeleteAllData, useServices, useToast} from '../../hooks/useRuntime';
+import {useSettings, useSettingsActions} from '../../hooks/useStores';
 import {common} from '../../i18n/common';
 import {colors} from '../../lib/theme';
 import {About} from './About';
@@ -47,13 +47,14 @@ const m = defineMessages({
 
 export function Settings(): ReactElement {
   const {formatMessage: t} = useIntl();
-  const {services, eraseEverything} = useGuide();
-  const {stores, permission} = useSession();
-  const {alertsEnabled} = useStore(stores.settings);
-  const problem = useStore(permission.problems).alert;
+  const {appUrl} = useServices();
+  const deleteAllData = useDeleteAllData();
+  const {alertsEnabled} = useSettings();
+  const {setAlertsEnabled} = useSettingsActions();
+  const problem = useAccessProblem('alert');
   const {feed} = useFeed();
   const town = useHomeTown();
-  const {checkSaved, watch} = useFeedback();
+  const {showIfFails} = useToast();
   const {share} = useHandOff();
   const [sheet, setSheet] = useState<'town' | 'erase'>();
   const close = (): void => setSheet(undefined);
@@ -73,9 +74,7 @@ export function Settings(): ReactElement {
         <SwitchRow
           label={t(m.alerts)}
           isOn={alertsEnabled}
-          onChange={isOn =>
-            checkSaved(stores.settings.save({alertsEnabled: isOn}))
-          }
+          onChange={setAlertsEnabled}
         />
         <AppText variant="small">{t(m.alertsText)}</AppText>
         {alertsEnabled && problem && (
@@ -86,7 +85,7 @@ export function Settings(): ReactElement {
         <ListRow
           icon="share"
           title={t(m.share)}
-          onPress={() => share(t(common.appName), t(m.pitch), services.appUrl)}
+          onPress={() => share(t(common.appName), t(m.pitch), appUrl)}
         />
         <ListRow
           icon="delete-forever"
@@ -107,7 +106,7 @@ export function Settings(): ReactElement {
           <Button
             look="destructive"
             label={m.confirm}
-            onPress={() => watch(eraseEverything())}
+            onPress={() => showIfFails(deleteAllData())}
           />
         </Sheet>
       )}

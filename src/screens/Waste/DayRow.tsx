@@ -7,7 +7,7 @@ import {AppText} from '../../components/AppText';
 import {Icon, icons} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
-import {useDraftActions} from '../../hooks/useWasteDraft';
+import {useDraftActions} from '../../hooks/useDraft';
 import {
   collectionTitle,
   wasteLine,
@@ -15,7 +15,12 @@ import {
   weekdayName,
 } from '../../i18n/waste';
 import {binColors, colors, radius, spacing} from '../../lib/theme';
-import {entriesKey, entryId, hasEntry} from '../../lib/waste/entries';
+import {
+  entriesKey,
+  entryId,
+  hasEntry,
+  toggleEntry,
+} from '../../lib/waste/entries';
 import {dayBefore} from '../../lib/waste/week';
 import {
   WASTE_TYPES,
@@ -46,7 +51,7 @@ type Props = {weekday: Weekday; entries: WasteEntry[]; time?: string};
 function Day({weekday, entries, time}: Props): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
-  const {toggle} = useDraftActions();
+  const {edit} = useDraftActions();
   const isFilled = entries.length > 0;
 
   /** With no `isOn` it is the button that adds a label. */
@@ -106,7 +111,10 @@ function Day({weekday, entries, time}: Props): ReactElement {
           kind =>
             tile(
               kind,
-              () => toggle(weekday, kind),
+              () =>
+                edit(plan => ({
+                  entries: toggleEntry(plan.entries, weekday, kind),
+                })),
               hasEntry(entries, weekday, kind),
             ),
         )}

@@ -1,13 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {useStore} from 'zustand';
 
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
-import {useServices} from '../../contexts/services';
-import {useSession} from '../../hooks/useGuide';
-import {useReminderProblem} from '../../hooks/useReminderProblem';
+import {useReminderProblem} from '../../hooks/useReminders';
+import {useServices} from '../../hooks/useRuntime';
+import {
+  useCalendar,
+  useHistory,
+  useHistoryActions,
+} from '../../hooks/useStores';
 
 const m = defineMessages({
   title: {id: 'helpOffer.title', defaultMessage: 'Keep your reminders coming'},
@@ -24,14 +27,13 @@ const m = defineMessages({
 export function HelpOffer(): ReactElement | null {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
-  const {prompts, calendar} = useSession().stores;
-  const {isHelpOffered} = useStore(prompts);
-  const isScheduled = useStore(calendar).notificationIds.length > 0;
+  const {isHelpOffered} = useHistory();
+  const {markHelpOffered: close} = useHistoryActions();
+  const isScheduled = useCalendar().notificationIds.length > 0;
   const problem = useReminderProblem();
   const isAtRisk = useServices().device.helpTopics.includes('unusedApps');
   if (!isAtRisk || isHelpOffered || !isScheduled || problem) return null;
 
-  const close = (): void => prompts.hold({isHelpOffered: true});
   function show(): void {
     close();
     navigation.navigate('ReminderHelp');

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {useStore} from 'zustand';
 
 import {Banner} from '../../components/Banner';
-import {useNow, useSession} from '../../hooks/useGuide';
-import {useReminderProblem} from '../../hooks/useReminderProblem';
-import {reminderText, wasteWords, weekdayName} from '../../i18n/waste';
+import {useReminderProblem} from '../../hooks/useReminders';
+import {useNow} from '../../hooks/useRuntime';
+import {useCalendar} from '../../hooks/useStores';
+import {reminderText, wasteMessages, weekdayName} from '../../i18n/waste';
 import {nextReminder} from '../../lib/waste/collections';
 
 const phrases = defineMessages<{
@@ -25,7 +25,7 @@ export function SavedSummary({
 }): ReactElement | null {
   const intl = useIntl();
   const {formatMessage: t} = intl;
-  const calendar = useStore(useSession().stores.calendar);
+  const calendar = useCalendar();
   const next = nextReminder(calendar, useNow());
   const problem = useReminderProblem();
   const promise =
@@ -37,9 +37,9 @@ export function SavedSummary({
           body: reminderText(intl, next).body,
         })
       : undefined;
-  const text = calendar.enabled ? promise : t(wasteWords.switchedOff);
+  const text = calendar.enabled ? promise : t(wasteMessages.switchedOff);
   if (isJustSaved)
-    return <Banner tone="success" title={t(wasteWords.saved)} text={text} />;
+    return <Banner tone="success" title={t(wasteMessages.saved)} text={text} />;
   return text ? (
     <Banner tone="info" icon="notifications-none" text={text} />
   ) : null;

@@ -4,8 +4,8 @@ import DateTimePicker, {
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 
-import {atTime, timeOf} from '../../lib/time';
 import {Button} from '../../components/Button';
+import {atTime, timeOf} from '../../lib/time';
 
 export type TimeFieldProps = {
   label: string;

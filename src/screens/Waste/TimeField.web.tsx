@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {colors, radius, spacing, TOUCH_TARGET} from '../../lib/theme';
-import {TIME_OF_DAY} from '../../lib/time';
+import {TIME_OF_DAY} from '../../types/waste';
 
 type Props = {label: string; time: string; onChange: (time: string) => void};
 

@@ -7,7 +7,6 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
-import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -17,22 +16,22 @@ import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
 import {ReminderWarning} from '../../components/ReminderWarning';
 import {SwitchRow} from '../../components/SwitchRow';
-import {TimeField} from './TimeField';
-import {useServices} from '../../contexts/services';
-import {useFeedback} from '../../hooks/useFeedback';
-import {useSession} from '../../hooks/useGuide';
 import {
+  useDraft,
   useDraftActions,
-  useDraftPlan,
   useHasUnsavedEdits,
-} from '../../hooks/useWasteDraft';
-import {wasteWords} from '../../i18n/waste';
+} from '../../hooks/useDraft';
+import {useReminders} from '../../hooks/useReminders';
+import {useServices, useToast} from '../../hooks/useRuntime';
+import {useCalendar} from '../../hooks/useStores';
+import {wasteMessages} from '../../i18n/waste';
 import {colors} from '../../lib/theme';
 import {entriesOn} from '../../lib/waste/entries';
 import {WEEKDAYS} from '../../types/waste';
 import {DayRow} from './DayRow';
 import {HelpOffer} from './HelpOffer';
 import {SavedSummary} from './SavedSummary';
+import {TimeField} from './TimeField';
 
 const m = defineMessages({
   empty: {
@@ -65,32 +64,32 @@ const m = defineMessages({
 export function Waste(): ReactElement {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
-  const {reminders, stores} = useSession();
+  const reminders = useReminders();
   // Of the saved calendar, so that the grid does not move under the first tap.
-  const isNew = useStore(stores.calendar, saved => saved.entries.length === 0);
+  const isNew = useCalendar().entries.length === 0;
   const {helpTopics} = useServices().device;
-  const {say, checkSaved} = useFeedback();
-  const plan = useDraftPlan();
+  const toast = useToast();
+  const plan = useDraft();
   const isUnsaved = useHasUnsavedEdits();
-  const {change, discard} = useDraftActions();
+  const {edit, discard} = useDraftActions();
   const [phase, setPhase] = useState<'idle' | 'saving' | 'saved'>('idle');
   const page = useRef<ScrollView>(null);
   if (isUnsaved && phase === 'saved') setPhase('idle');
 
   async function save(): Promise<void> {
     setPhase('saving');
-    const isSaved = checkSaved(await reminders.save(plan));
+    const isSaved = await reminders.save(plan);
     setPhase(isSaved ? 'saved' : 'idle');
     if (!isSaved) return;
     page.current?.scrollTo({y: 0, animated: false});
-    AccessibilityInfo.announceForAccessibility(t(wasteWords.saved));
+    AccessibilityInfo.announceForAccessibility(t(wasteMessages.saved));
   }
 
   const dock = (
     <>
       {isUnsaved && (
         <AppText variant="small" color={colors.amber} style={layout.centred}>
-          {t(wasteWords.unsaved)}
+          {t(wasteMessages.unsaved)}
         </AppText>
       )}
       <View style={layout.wrap}>
@@ -127,7 +126,7 @@ export function Waste(): ReactElement {
         <SwitchRow
           label={t(m.reminders)}
           isOn={plan.enabled}
-          onChange={enabled => change({enabled})}
+          onChange={enabled => edit(() => ({enabled}))}
         />
         <View style={[layout.wrap, styles.time]}>
           <AppText variant="strong" style={layout.shrink}>
@@ -136,7 +135,7 @@ export function Waste(): ReactElement {
           <TimeField
             label={t(m.time)}
             time={plan.time}
-            onChange={time => change({time})}
+            onChange={time => edit(() => ({time}))}
           />
         </View>
       </View>
@@ -148,12 +147,14 @@ export function Waste(): ReactElement {
           icon="notifications-active"
           title={t(m.test)}
           onPress={async () =>
-            say((await reminders.sendTest()) ? m.testSent : m.testBlocked)
+            toast.show(
+              (await reminders.sendTest()) ? m.testSent : m.testBlocked,
+            )
           }
         />
         <ListRow
           icon="help-outline"
-          title={t(wasteWords.help)}
+          title={t(wasteMessages.help)}
           onPress={() => navigation.navigate('ReminderHelp')}
         />
       </View>

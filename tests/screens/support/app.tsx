@@ -3,8 +3,7 @@ import './libraries';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, RefreshControl} from 'react-native';
 
-import {createGuide} from '../../../src/runtime/createRuntime';
-import {Root} from '../../../src/navigation/Root';
+import {App} from '../../../src/App';
 import {createServices} from '../../../src/services';
 import {disk} from '../../storage/disk';
 import {camera, files} from './camera';
@@ -44,11 +43,11 @@ export async function settle() {
 }
 
 export async function launch() {
-  const guide = createGuide({
+  const services = {
     ...createServices(ADDRESSES),
     notifier: memoryNotifier,
-  });
-  render(<Root guide={guide} />);
+  };
+  render(<App services={services} />);
   await settle();
 }
 
@@ -112,3 +111,9 @@ export const expectText = (text: string | RegExp) =>
 
 export const expectNoText = (text: string | RegExp) =>
   expect(screen.queryByText(text)).not.toBeOnTheScreen();
+
+export async function takePhoto() {
+  await openFromMore('Profile');
+  await tap('Change photo');
+  await tap('Camera');
+}

@@ -3,12 +3,12 @@ import type {IntlShape} from 'react-intl';
 import type {Notifier} from '../services/notifier/types';
 import type {Stores} from '../stores';
 
-/** What the reminders and the alerts work with. */
-export type NotificationTools = {
+/** What the reminders, the alerts and the permission work with. */
+export type Dependencies = {
   notifier: Notifier;
   stores: Stores;
   /** The language as it is now. */
   intl: () => IntlShape;
   /** Runs tasks one at a time, and drops them once the resident's data is deleted. */
-  inTurn: <Result>(task: () => Promise<Result>) => Promise<Result | undefined>;
+  enqueue: <Result>(task: () => Promise<Result>) => Promise<Result | undefined>;
 };

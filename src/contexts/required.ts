@@ -1,7 +1,0 @@
-import {use, type Context} from 'react';
-
-export function useRequired<Value>(context: Context<Value | null>): Value {
-  const value = use(context);
-  if (value === null) throw new Error('A provider is missing above this hook');
-  return value;
-}

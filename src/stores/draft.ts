@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+import {samePlan} from '../lib/waste/entries';
+import {planSchema, type WastePlan} from '../types/waste';
+import {defineStore} from './defineStore';
+
+/** Unsaved edits, stored so that not even closing the app drops them. */
+export const openDraft = defineStore({
+  key: 'draft',
+  schema: v.object({plan: v.nullable(planSchema)}),
+  initial: {plan: null},
+  actions: ({get, note}) => ({
+    /** Edits that lead back to the `saved` plan leave no draft. */
+    edit(saved: WastePlan, change: (plan: WastePlan) => Partial<WastePlan>) {
+      const current = get().plan ?? v.parse(planSchema, saved);
+      const plan = {...current, ...change(current)};
+      note({plan: samePlan(plan, saved) ? null : plan});
+    },
+    discard: () => note({plan: null}),
+  }),
+});

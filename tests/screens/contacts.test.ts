@@ -1,0 +1,48 @@
+import {
+  expectNoText,
+  expectText,
+  moveIn,
+  openTab,
+  restart,
+  tap,
+  type,
+} from './support/app';
+
+import {setStringAsync} from 'expo-clipboard';
+import {openURL} from 'expo-linking';
+
+import {item} from '../services/sampleFeed';
+import {phone} from './support/phone';
+
+describe('contacts', () => {
+  test('check 7: a result of searching "ospedale" opens the dialler', async () => {
+    await moveIn();
+    await openTab('Contacts');
+    expectText('Comune di Pozzuoli');
+    await type('Search', 'ospedale');
+    expectNoText('Comune di Pozzuoli');
+    await tap('Ospedale Santa Maria');
+    expect(openURL).toHaveBeenCalledWith('tel:+390810000001');
+  });
+
+  test('a device that cannot call offers to copy the number', async () => {
+    jest.mocked(openURL).mockRejectedValueOnce(new Error('No dialler'));
+    await moveIn();
+    await openTab('Contacts');
+    await tap(/^118/);
+    await tap('Copy');
+    expect(setStringAsync).toHaveBeenCalledWith('118');
+  });
+});
+
+test('check 9: offline, Home shows the cached feed and 112 can be called', async () => {
+  await moveIn();
+  expectNoText(/^Offline/);
+  phone.isOnline = false;
+  await restart();
+  expectText(item.title);
+  expectText(/^Offline — last updated .*10:00/);
+  await openTab('Contacts');
+  await tap(/^112/);
+  expect(openURL).toHaveBeenCalledWith('tel:112');
+});

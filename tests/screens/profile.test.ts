@@ -1,0 +1,37 @@
+import {
+  expectText,
+  moveIn,
+  openFromMore,
+  restart,
+  takePhoto,
+  tap,
+} from './support/app';
+
+import {screen} from '@testing-library/react-native';
+import {openSettings} from 'expo-linking';
+
+import {camera, files} from './support/camera';
+
+describe('the profile photo', () => {
+  test('check 10: a camera photo is kept as a 512 px JPEG and survives a restart', async () => {
+    await moveIn();
+    await takePhoto();
+    const {source} = screen.getByLabelText('Profile photo').props;
+    expect(source.uri).toMatch(/^file:\/\/\/documents\//);
+    await restart();
+    await openFromMore('Profile');
+    expect(screen.getByLabelText('Profile photo')).toHaveProp('source', source);
+    expect([...files]).toEqual([
+      [source.uri, {width: 512, height: 512, format: 'jpeg'}],
+    ]);
+  });
+
+  test('a denied camera is explained, with a link to Settings', async () => {
+    camera.isAllowed = false;
+    await moveIn();
+    await takePhoto();
+    expectText('To take a photo, allow the camera in Settings.');
+    await tap('Open Settings');
+    expect(openSettings).toHaveBeenCalled();
+  });
+});
