@@ -15,7 +15,7 @@ const m = defineMessages({
   damagedText: {
     id: 'reminderWarning.damagedText',
     defaultMessage:
-      'No reminders will arrive until you enter it again and save.',
+      'The reminders already set go on. Updating the app may bring it back, or you can enter it again.',
   },
   failed: {
     id: 'reminderWarning.failed',

@@ -1,3 +1,4 @@
+import {useSyncExternalStore} from 'react';
 import {useStore, type ExtractState} from 'zustand';
 
 import type {StoreName, Stores} from '../stores';
@@ -32,3 +33,11 @@ export const useFavouritesActions = (): Actions<'favourites'> =>
 export const useProfile = (): Data<'profile'> => useData('profile');
 export const useProfileActions = (): Actions<'profile'> =>
   useActions('profile');
+
+/** Missing while the record can be read. Otherwise, how to give up on it. */
+export function useUnreadable(name: StoreName): (() => void) | undefined {
+  const {subscribe, isUnreadable, startAfresh} = useRuntime().stores[name];
+  return useSyncExternalStore(subscribe, isUnreadable)
+    ? startAfresh
+    : undefined;
+}

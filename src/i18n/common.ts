@@ -15,8 +15,13 @@ export const common = defineMessages({
     id: 'common.osmCredit',
     defaultMessage: '© OpenStreetMap contributors',
   },
-  notSaved: {
-    id: 'common.notSaved',
+  unreadable: {
+    id: 'common.unreadable',
+    defaultMessage:
+      'Could not save over data that cannot be read. See the notice on Home.',
+  },
+  diskFull: {
+    id: 'common.diskFull',
     defaultMessage:
       'Could not save. Free some space on the phone and try again.',
   },

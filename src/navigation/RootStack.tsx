@@ -9,7 +9,7 @@ import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useServices} from '../hooks/useRuntime';
-import {useSettings} from '../hooks/useStores';
+import {useSettings, useUnreadable} from '../hooks/useStores';
 import {common, titles} from '../i18n/common';
 import {colors} from '../lib/theme';
 import {ContentDetail} from '../screens/ContentDetail';
@@ -52,7 +52,9 @@ export function RootStack(): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
-  const hasAccepted = useSettings().disclaimerAcceptedAt !== null;
+  const isUnreadable = useUnreadable('settings') !== undefined;
+  const hasAccepted =
+    useSettings().disclaimerAcceptedAt !== null || isUnreadable;
 
   useEffect(() => {
     if (!isReady || !hasAccepted) return;

@@ -5,6 +5,7 @@ import type {Dependencies} from './dependencies';
 /**
  * Notifies each active alert that has not been notified yet. One that the
  * phone would not show stays unmarked, and is tried again at the next refresh.
+ * The mark is stored first: without it, every launch would notify again.
  */
 export async function notifyAlerts(
   {notifier, stores: {settings, notifiedAlerts}, enqueue}: Dependencies,
@@ -18,11 +19,12 @@ export async function notifyAlerts(
     const active = activeAlerts(alerts, homeMunicipalityId, new Date());
     for (const {id, title, text} of active) {
       if (done.has(id)) continue;
-      const isShown = await notifier
-        .present(title, text, {kind: 'alert', key: id})
-        .catch(() => false);
-      if (!isShown) continue;
-      notifiedAlerts.actions.mark(id);
+      const isShown =
+        notifiedAlerts.actions.mark(id) &&
+        (await notifier
+          .present(title, text, {kind: 'alert', key: id})
+          .catch(() => false));
+      if (!isShown) notifiedAlerts.actions.unmark(id);
     }
   });
 }

@@ -52,6 +52,8 @@ export function createReminders(
     }
 
     await attempt(permission.check);
+    // The phone may hold a plan that a later release made.
+    if (calendar.isUnreadable()) return;
     const stored = calendar.getState();
     const held = new Set(stored.notificationIds);
     const cancel = (id: string): Promise<void> =>

@@ -30,7 +30,9 @@ export function openUserData(
   toast: ToastStore,
 ): UserData {
   const files = storage.open();
-  const stores = openStores(files.records, () => toast.show(common.notSaved));
+  const stores = openStores(files.records, failure =>
+    toast.show(common[failure]),
+  );
   const dependencies: Dependencies = {
     notifier,
     stores,

@@ -8,8 +8,13 @@ import {EmptyState} from '../components/EmptyState';
 import {Icon} from '../components/Icon';
 import {layout} from '../components/layout';
 import {ListRow} from '../components/ListRow';
+import {UnreadableNotice} from '../components/UnreadableNotice';
 import {usePlaces} from '../hooks/queries/places';
-import {useFavourites, useFavouritesActions} from '../hooks/useStores';
+import {
+  useFavourites,
+  useFavouritesActions,
+  useUnreadable,
+} from '../hooks/useStores';
 import {common} from '../i18n/common';
 import {colors, spacing} from '../lib/theme';
 import type {Favourite} from '../types/favourites';
@@ -36,6 +41,7 @@ export function Favourites({
   const {formatMessage: t} = useIntl();
   const {items} = useFavourites();
   const {remove} = useFavouritesActions();
+  const isUnreadable = useUnreadable('favourites');
   const {places} = usePlaces(false);
   // In a browser the end of a drag is also a click.
   const isSwiping = useRef(false);
@@ -56,7 +62,13 @@ export function Favourites({
       <FlatList
         data={items}
         contentContainerStyle={layout.padded}
-        ListEmptyComponent={<EmptyState icon="star-border" text={t(m.empty)} />}
+        ListEmptyComponent={
+          isUnreadable ? (
+            <UnreadableNotice name="favourites" />
+          ) : (
+            <EmptyState icon="star-border" text={t(m.empty)} />
+          )
+        }
         renderItem={({item}) => (
           <Swipeable
             renderRightActions={() => <RemoveMark />}

@@ -10,6 +10,7 @@ import {Icon} from '../components/Icon';
 import {Page} from '../components/Page';
 import {Sheet} from '../components/Sheet';
 import {TextField} from '../components/TextField';
+import {UnreadableNotice} from '../components/UnreadableNotice';
 import {useHandOff} from '../hooks/useHandOff';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
 import {useServices} from '../hooks/useRuntime';
@@ -62,6 +63,7 @@ export function Profile(): ReactElement {
 
   return (
     <Page>
+      <UnreadableNotice name="profile" />
       <TextField
         label={t(m.name)}
         value={name}

@@ -1,4 +1,4 @@
-import {createMMKV, deleteMMKV, type MMKV} from 'react-native-mmkv';
+import {createMMKV, deleteMMKV, existsMMKV, type MMKV} from 'react-native-mmkv';
 
 export type KeyValueStore = {
   get: (key: string) => string | undefined;
@@ -16,6 +16,9 @@ export type StorageFiles = {
 
 export type Storage = {open: () => StorageFiles};
 
+/** Far more deletions than one install will see. */
+const MAX_GENERATIONS = 100;
+
 function openFile(id: string): MMKV {
   return createMMKV({id, recoveryStrategy: 'recover-on-error'});
 }
@@ -29,6 +32,21 @@ function trySet(file: MMKV, key: string, value: string | number): boolean {
   }
 }
 
+/** MMKV cannot list its files, so each id is tried. */
+function generationsOnDisk(): number[] {
+  return Array.from({length: MAX_GENERATIONS}, (_, n) => n).filter(n =>
+    existsMMKV(`records-${n}`),
+  );
+}
+
+/** For a lost index. A deletion clears what it leaves behind, so only the live file has keys. */
+function findGeneration(): number {
+  const found = generationsOnDisk();
+  const isLive = (n: number): boolean =>
+    openFile(`records-${n}`).getAllKeys().length > 0;
+  return found.find(isLive) ?? Math.max(-1, ...found) + 1;
+}
+
 /**
  * Clearing an MMKV file leaves its text on disk, and deleting one that this
  * process has opened can crash it. So a deletion clears the files and moves on
@@ -36,39 +54,36 @@ function trySet(file: MMKV, key: string, value: string | number): boolean {
  */
 export function createStorage(): Storage {
   const index = openFile('index');
-  const currentGeneration = (): number => index.getNumber('generation') ?? 0;
-  for (let old = 0; old < currentGeneration(); old++) {
+  const indexed = index.getNumber('generation');
+  for (let old = 0; old < (indexed ?? 0); old++) {
     deleteMMKV(`records-${old}`);
     deleteMMKV(`caches-${old}`);
   }
+  let generation = indexed ?? findGeneration();
+  if (indexed === undefined) trySet(index, 'generation', generation);
 
   function open(): StorageFiles {
-    const generation = currentGeneration();
-    const records = openFile(`records-${generation}`);
-    const caches = openFile(`caches-${generation}`);
     let isDeleted = false;
-
-    function writeRecord(key: string, value: string): boolean {
-      if (trySet(records, key, value)) return true;
-      caches.clearAll();
-      return trySet(records, key, value);
+    function keyValueStore(name: string): KeyValueStore {
+      const file = openFile(`${name}-${generation}`);
+      return {
+        get: key => file.getString(key),
+        set: (key, value) => !isDeleted && trySet(file, key, value),
+      };
     }
-
     return {
-      records: {
-        get: key => records.getString(key),
-        set: (key, value) => !isDeleted && writeRecord(key, value),
-      },
-      caches: {
-        get: key => caches.getString(key),
-        set: (key, value) => !isDeleted && trySet(caches, key, value),
-      },
+      records: keyValueStore('records'),
+      caches: keyValueStore('caches'),
       isDeleted: () => isDeleted,
       deleteAll() {
         isDeleted = true;
-        records.clearAll();
-        caches.clearAll();
-        trySet(index, 'generation', generation + 1);
+        const all = [generation, ...generationsOnDisk()];
+        for (const n of all) {
+          openFile(`records-${n}`).clearAll();
+          openFile(`caches-${n}`).clearAll();
+        }
+        const next = Math.max(...all) + 1;
+        if (trySet(index, 'generation', next)) generation = next;
       },
     };
   }

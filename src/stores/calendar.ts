@@ -11,8 +11,8 @@ export const openCalendar = defineStore({
     notificationIds: v.array(v.string()),
   }),
   initial: {entries: [], enabled: true, time: '20:00', notificationIds: []},
-  actions: ({save, note}) => ({
-    savePlan: (plan: WastePlan) => save(plan),
+  actions: ({replace, note}) => ({
+    savePlan: (plan: WastePlan) => replace(plan),
     setNotificationIds: (notificationIds: string[]) => note({notificationIds}),
   }),
 });

@@ -9,12 +9,13 @@ export const openDraft = defineStore({
   key: 'draft',
   schema: v.object({plan: v.nullable(planSchema)}),
   initial: {plan: null},
-  actions: ({get, note}) => ({
+  actions: ({get, replace, note}) => ({
     /** Edits that lead back to the `saved` plan leave no draft. */
     edit(saved: WastePlan, change: (plan: WastePlan) => Partial<WastePlan>) {
       const current = get().plan ?? v.parse(planSchema, saved);
       const plan = {...current, ...change(current)};
-      note({plan: samePlan(plan, saved) ? null : plan});
+      const draft = {plan: samePlan(plan, saved) ? null : plan};
+      if (!replace(draft)) note(draft);
     },
     discard: () => note({plan: null}),
   }),

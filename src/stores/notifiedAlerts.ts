@@ -14,5 +14,7 @@ export const openNotifiedAlerts = defineStore({
       note({
         alerts: [...get().alerts, {id, notifiedAt: new Date().toISOString()}],
       }),
+    unmark: (id: string) =>
+      note({alerts: get().alerts.filter(alert => alert.id !== id)}),
   }),
 });

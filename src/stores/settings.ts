@@ -14,12 +14,15 @@ export const openSettings = defineStore({
     alertsEnabled: true,
     disclaimerAcceptedAt: null,
   },
-  actions: ({save}) => ({
-    acceptDisclaimer: (homeMunicipalityId: string | null) =>
-      save({
+  actions: ({save, note}) => ({
+    /** It lets the resident in even if it cannot be stored: 112 is behind it. */
+    acceptDisclaimer(homeMunicipalityId: string | null) {
+      const change = {
         homeMunicipalityId,
         disclaimerAcceptedAt: new Date().toISOString(),
-      }),
+      };
+      if (!save(change)) note(change);
+    },
     setHomeTown: (homeMunicipalityId: string | null) =>
       save({homeMunicipalityId}),
     setAlertsEnabled: (alertsEnabled: boolean) => save({alertsEnabled}),

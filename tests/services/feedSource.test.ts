@@ -139,7 +139,7 @@ test('an accent split between two packets is read whole', async () => {
 });
 
 test('a cache that cannot be written still shows the feed', async () => {
-  const app = launch({read: () => undefined, write: () => false});
+  const app = launch({get: () => undefined, set: () => false});
   await app.refresh((_, reply) => reply.end(next));
   expect(app.shown()?.value.feedVersion).toBe('two');
 });

@@ -33,6 +33,7 @@ export function createMMKV({id}: {id: string}) {
   return {
     getString: (key: string) => file.values.get(key),
     getNumber: (key: string) => file.values.get(key),
+    getAllKeys: () => [...file.values.keys()],
     clearAll: () => file.values.clear(),
     set(key: string, value: Value) {
       const growth = sizeOf([value]) - sizeOf([file.values.get(key) ?? '']);
@@ -42,6 +43,8 @@ export function createMMKV({id}: {id: string}) {
     },
   };
 }
+
+export const existsMMKV = (id: string) => disk.files.has(id);
 
 export function deleteMMKV(id: string) {
   if (disk.opened.has(id)) throw new Error(`${id} was deleted while open`);

@@ -11,7 +11,7 @@ import {ReminderWarning} from '../../components/ReminderWarning';
 import {Tappable} from '../../components/Tappable';
 import {useHasUnsavedEdits} from '../../hooks/useDraft';
 import {useNow} from '../../hooks/useRuntime';
-import {useCalendar} from '../../hooks/useStores';
+import {useCalendar, useUnreadable} from '../../hooks/useStores';
 import {wasteLine, wasteMessages} from '../../i18n/waste';
 import {binColors, colors, spacing} from '../../lib/theme';
 import {collectionToday, nextCollection} from '../../lib/waste/collections';
@@ -30,6 +30,7 @@ export function CollectionCard(): ReactElement {
   const now = useNow();
   const today = collectionToday(entries, now);
   const next = nextCollection(entries, now);
+  if (useUnreadable('calendar')) return <ReminderWarning />;
 
   return (
     <View style={layout.stack}>

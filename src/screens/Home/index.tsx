@@ -2,6 +2,10 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 
 import {AfterFirstPaint} from '../../components/AfterFirstPaint';
+import {
+  RECORD_NAMES,
+  UnreadableNotice,
+} from '../../components/UnreadableNotice';
 import {QUERY_KEYS} from '../../stores/cachedQuery';
 import {CollectionCard} from './CollectionCard';
 import {LocalNews} from './LocalNews';
@@ -25,6 +29,9 @@ export function Home(): ReactElement {
     <RefreshablePage onRefresh={refresh}>
       <CollectionCard />
       <AfterFirstPaint>
+        {RECORD_NAMES.map(name => (
+          <UnreadableNotice key={name} name={name} />
+        ))}
         <LocalNews />
       </AfterFirstPaint>
     </RefreshablePage>
