@@ -58,10 +58,12 @@ export function RootStack(): ReactElement {
 
   useEffect(() => {
     if (!isReady || !hasAccepted) return;
-    return notifier.onTap(kind =>
+    return notifier.onTap(({kind, key}) =>
       navigation.navigate(
         'Tabs',
-        {screen: kind === 'reminder' ? 'Waste' : 'Home'},
+        kind === 'reminder'
+          ? {screen: 'Waste'}
+          : {screen: 'Home', params: {alertId: key}},
         {pop: true},
       ),
     );

@@ -9,7 +9,7 @@ import type {Weekday} from './waste';
 export type MapTarget = {placeId?: string; spot?: Point & {name: string}};
 
 export type TabRoutes = {
-  Home: undefined;
+  Home: {alertId: string} | undefined;
   Map: MapTarget | undefined;
   Waste: undefined;
   Contacts: undefined;

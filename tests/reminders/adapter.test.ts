@@ -88,13 +88,17 @@ test('the test reminder says so when the phone would hide it', async () => {
   expect(await app.userData.reminders.sendTest()).toBe(false);
 });
 
-test('only Android has channels, both of high importance', async () => {
+test('only Android has channels, which are of high importance and vibrate', async () => {
   const {phone} = await install();
   expect(Object.fromEntries(phone.access.channels)).toEqual(
     IS_ANDROID
       ? {
-          reminder: {name: 'Waste reminders', importance: 6},
-          alert: {name: 'Civic alerts', importance: 6},
+          reminder: {
+            name: 'Waste reminders',
+            importance: 6,
+            enableVibrate: true,
+          },
+          alert: {name: 'Civic alerts', importance: 6, enableVibrate: true},
         }
       : {},
   );

@@ -86,7 +86,9 @@ test.each(['running', 'killed'])(
       stop();
       stop = listen();
     }
-    expect(onTap.mock.calls).toEqual([['reminder'], ['reminder']]);
+    expect(onTap.mock.calls).toEqual(
+      Array(2).fill([{kind: 'reminder', key: '7'}]),
+    );
   },
 );
 

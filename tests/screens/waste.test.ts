@@ -214,7 +214,9 @@ test('Home’s card moves on at midnight while it is open', async () => {
 test('a tap on a reminder opens the calendar', async () => {
   await moveIn();
   await act(async () =>
-    notifications.tapListeners.forEach(listener => listener('reminder')),
+    notifications.tapListeners.forEach(listener =>
+      listener({kind: 'reminder', key: '1'}),
+    ),
   );
   await settle();
   expect(screen.getByRole('tab', {name: 'Waste'})).toBeSelected();

@@ -62,13 +62,11 @@ export function createDevice(): Device {
     openDirections: to => openLink(directionsLink(to, Platform.OS)),
 
     // `canOpenURL` is wrong both ways for tel:, so the only test is to try.
-    async dial(phone) {
-      if (Platform.OS === 'ios' && Platform.isPad) return false;
-      return Linking.openURL(`tel:${phone}`).then(
+    dial: phone =>
+      Linking.openURL(`tel:${phone}`).then(
         () => true,
         () => false,
-      );
-    },
+      ),
 
     async copy(text) {
       await Clipboard.setStringAsync(text);

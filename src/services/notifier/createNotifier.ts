@@ -8,7 +8,7 @@ import {
 } from '../../lib/notificationAccess';
 import {parseTime} from '../../lib/time';
 import {sundayFirst} from '../../lib/waste/week';
-import {kindOf, notificationId, reminderId} from './ids';
+import {notificationId, readId, reminderId} from './ids';
 import type {Notifier} from './types';
 
 // Without a handler, a notification that arrives in the foreground is dropped.
@@ -50,6 +50,7 @@ export function createNotifier(): Notifier {
         await Notifications.setNotificationChannelAsync(kind, {
           name,
           importance: Notifications.AndroidImportance.HIGH,
+          enableVibrate: true,
         });
       }
     },
@@ -104,7 +105,7 @@ export function createNotifier(): Notifier {
       function report(response: Notifications.NotificationResponse): void {
         // Left in place, it would be replayed to the next listener.
         Notifications.clearLastNotificationResponse();
-        listener(kindOf(response.notification.request.identifier));
+        listener(readId(response.notification.request.identifier));
       }
       const subscription =
         Notifications.addNotificationResponseReceivedListener(report);

@@ -1,10 +1,7 @@
-import type {
-  NotificationKind,
-  NotificationStatus,
-} from '../../lib/notificationAccess';
+import type {NotificationStatus} from '../../lib/notificationAccess';
 import {nextWeekly} from '../../lib/waste/week';
-import {kindOf, notificationId, reminderId} from './ids';
-import type {Notifier} from './types';
+import {notificationId, readId, reminderId} from './ids';
+import type {NotificationName, Notifier} from './types';
 
 const STATUSES = {
   granted: 'allowed',
@@ -22,7 +19,7 @@ function status(): NotificationStatus {
 export function createNotifier(): Notifier {
   const timers = new Map<string, number>();
   const shown = new Map<string, Notification>();
-  const listeners = new Set<(kind: NotificationKind) => void>();
+  const listeners = new Set<(tapped: NotificationName) => void>();
 
   function show(id: string, title: string, body: string): boolean {
     if (status() !== 'allowed') return false;
@@ -31,7 +28,7 @@ export function createNotifier(): Notifier {
     const notification = new Notification(title, {body, tag: id});
     notification.onclick = () => {
       window.focus();
-      listeners.forEach(listener => listener(kindOf(id)));
+      listeners.forEach(listener => listener(readId(id)));
     };
     shown.set(id, notification);
     return true;

@@ -1,5 +1,6 @@
 import type {NotificationKind} from '../../lib/notificationAccess';
 import type {Weekday} from '../../types/waste';
+import type {NotificationName} from './types';
 
 export function notificationId(kind: NotificationKind, key: string): string {
   return `${kind}-${key}`;
@@ -10,6 +11,7 @@ export function reminderId(weekday: Weekday): string {
   return notificationId('reminder', String(weekday));
 }
 
-export function kindOf(id: string): NotificationKind {
-  return id.startsWith('reminder-') ? 'reminder' : 'alert';
+export function readId(id: string): NotificationName {
+  const kind = id.startsWith('reminder-') ? 'reminder' : 'alert';
+  return {kind, key: id.slice(kind.length + 1)};
 }

@@ -4,6 +4,8 @@ import type {
 } from '../../lib/notificationAccess';
 import type {Weekday} from '../../types/waste';
 
+export type NotificationName = {kind: NotificationKind; key: string};
+
 export type Notifier = {
   /** Android's two channels. Call it before the first prompt, and when the language changes. */
   nameChannels: (names: Record<NotificationKind, string>) => Promise<void>;
@@ -27,8 +29,8 @@ export type Notifier = {
   present: (
     title: string,
     body: string,
-    options?: {kind: NotificationKind; key: string},
+    options?: NotificationName,
   ) => Promise<boolean>;
   /** Reports each tap, including the one that launched the app. Returns how to stop. */
-  onTap: (listener: (kind: NotificationKind) => void) => () => void;
+  onTap: (listener: (tapped: NotificationName) => void) => () => void;
 };

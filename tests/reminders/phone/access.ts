@@ -3,7 +3,11 @@ import {IS_ANDROID} from './alarms';
 const IMPORTANCE_NONE = 2;
 const PROMPTS_ALLOWED = IS_ANDROID ? 2 : 1;
 
-export type Channel = {name: string; importance: number};
+export type Channel = {
+  name: string;
+  importance: number;
+  enableVibrate?: boolean;
+};
 
 /** The notification permission and the channels, as on Android 13+ and iOS. */
 export class Access {
@@ -61,9 +65,13 @@ export class Access {
     else this.blockedChannels.delete(id);
   }
 
-  /** A channel can be renamed, but keeps the importance that it was made with. */
-  setChannel(id: string, {name, importance}: Channel): Channel | null {
-    this.channels.set(id, {importance, ...this.channels.get(id), name});
+  /** A channel can be renamed, but keeps all else that it was made with. */
+  setChannel(id: string, channel: Channel): Channel | null {
+    this.channels.set(id, {
+      ...channel,
+      ...this.channels.get(id),
+      name: channel.name,
+    });
     return this.channel(id);
   }
 

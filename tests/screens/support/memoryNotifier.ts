@@ -1,9 +1,9 @@
-import type {
-  NotificationKind,
-  NotificationStatus,
-} from '../../../src/lib/notificationAccess';
+import type {NotificationStatus} from '../../../src/lib/notificationAccess';
 import {reminderId} from '../../../src/services/notifier/ids';
-import type {Notifier} from '../../../src/services/notifier/types';
+import type {
+  NotificationName,
+  Notifier,
+} from '../../../src/services/notifier/types';
 import type {Weekday} from '../../../src/types/waste';
 
 const fresh = () => ({
@@ -14,7 +14,7 @@ const fresh = () => ({
   scheduled: [] as {id: string; weekday: Weekday; time: string; body: string}[],
   cancelled: [] as string[],
   shown: [] as {title: string; body: string}[],
-  tapListeners: new Set<(kind: NotificationKind) => void>(),
+  tapListeners: new Set<(tapped: NotificationName) => void>(),
 });
 
 /** What `memoryNotifier` holds. Like the phone's own list, it outlives a restart. */
