@@ -4,6 +4,7 @@ import {
   moveIn,
   openTab,
   restart,
+  settle,
   tap,
   type,
 } from './support/app';
@@ -13,6 +14,7 @@ import {openURL} from 'expo-linking';
 
 import {item} from '../services/sampleFeed';
 import {phone} from './support/phone';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 describe('contacts', () => {
   test('check 7: a result of searching "ospedale" opens the dialler', async () => {
@@ -45,4 +47,15 @@ test('check 9: offline, Home shows the cached feed and 112 can be called', async
   await openTab('Contacts');
   await tap(/^112/);
   expect(openURL).toHaveBeenCalledWith('tel:112');
+});
+
+test('a long press offers Copy and Share, and calls nobody', async () => {
+  await moveIn();
+  await openTab('Contacts');
+  fireEvent(screen.getByText('Comune di Pozzuoli'), 'longPress');
+  await settle();
+  expectText('Share');
+  await tap('Copy');
+  expect(setStringAsync).toHaveBeenCalledWith('+390818551111');
+  expect(openURL).not.toHaveBeenCalled();
 });

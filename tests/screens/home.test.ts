@@ -137,3 +137,17 @@ test('a crash shows a screen with a way out', async () => {
   await tap('Start again');
   expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
 });
+
+test('Home lists the latest ten items', async () => {
+  replies['feed.test'] = feedWith({
+    content: Array.from({length: 11}, (_, day) => ({
+      ...item,
+      id: `item-${day}`,
+      title: `Notizia ${day + 1}`,
+      publishedAt: `2026-12-${day + 1}`,
+    })),
+  });
+  await moveIn();
+  expect(screen.getAllByText(/^Notizia/)).toHaveLength(10);
+  expectNoText('Notizia 1');
+});

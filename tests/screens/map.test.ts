@@ -4,6 +4,7 @@ import {
   leaveAndReturn,
   moveIn,
   openTab,
+  restart,
   settle,
   tap,
 } from './support/app';
@@ -59,4 +60,19 @@ describe('the map', () => {
     expect(screen.getByLabelText('Municipio')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Ospedale di Pozzuoli')).toBeNull();
   });
+});
+
+test('places are fetched again after seven days, and not before', async () => {
+  const reopenAfter = async (days: number) => {
+    jest.setSystemTime(Date.now() + days * 86_400_000);
+    await restart();
+    await openTab('Map');
+  };
+  await moveIn();
+  await openTab('Map');
+  replies['overpass.test'].elements[1].tags.name = 'Nuovo Municipio';
+  await reopenAfter(6.9);
+  expect(screen.queryByLabelText('Nuovo Municipio')).toBeNull();
+  await reopenAfter(0.2);
+  expect(screen.getByLabelText('Nuovo Municipio')).toBeOnTheScreen();
 });

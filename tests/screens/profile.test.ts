@@ -2,9 +2,11 @@ import {
   expectText,
   moveIn,
   openFromMore,
+  openTab,
   restart,
   takePhoto,
   tap,
+  type,
 } from './support/app';
 
 import {screen} from '@testing-library/react-native';
@@ -34,4 +36,15 @@ describe('the profile photo', () => {
     await tap('Open Settings');
     expect(openSettings).toHaveBeenCalled();
   });
+});
+
+test('a name of 40 characters is kept, and one of 41 is refused', async () => {
+  await moveIn();
+  await openFromMore('Profile');
+  await type('Display name (optional)', 'a'.repeat(40));
+  await type('Display name (optional)', 'a'.repeat(41));
+  expectText('Use at most 40 characters.');
+  await restart();
+  await openTab('More');
+  expectText('a'.repeat(40));
 });

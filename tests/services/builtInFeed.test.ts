@@ -1,0 +1,11 @@
+import {createFeedSource} from '../../src/services/feedSource';
+
+jest.mock('../../feed/feed.json', () =>
+  jest.requireActual('./sampleFeed').sampleFeed(),
+);
+
+test('the built-in feed gives its content, and none of its alerts', async () => {
+  const {content, alerts} = await createFeedSource(undefined).load();
+  expect(content).toHaveLength(1);
+  expect(alerts).toEqual([]);
+});
