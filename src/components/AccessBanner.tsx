@@ -54,39 +54,31 @@ export function AccessBanner({kind, problem}: Props): ReactElement {
   const {formatMessage: t} = useIntl();
   const reminders = useReminders();
   const {openSettings} = useHandOff();
-
-  function remedy(): [text: string, button?: ReactElement] {
-    if (problem === 'unsupported') return [t(m.unsupported)];
-    if (problem === 'neverAsked' || problem === 'refused') {
-      return [
-        t(m[problem]),
-        <Button key="fix" label={m.allow} onPress={reminders.askPermission} />,
-      ];
-    }
-    if (!openSettings) {
-      return [
-        t(m.inBrowser),
-        <Button key="fix" label={m.check} onPress={reminders.askPermission} />,
-      ];
-    }
-    const page =
-      problem === 'channelBlocked'
-        ? (`${kind}Channel` as const)
-        : 'notifications';
-    return [
-      t(m[problem]),
-      <Button
-        key="fix"
-        label={common.openSettings}
-        onPress={() => openSettings(page)}
-      />,
-    ];
-  }
-
-  const [text, button] = remedy();
+  const canPrompt = problem === 'neverAsked' || problem === 'refused';
+  const isFixable = problem !== 'unsupported';
+  const page =
+    problem === 'channelBlocked'
+      ? (`${kind}Channel` as const)
+      : 'notifications';
+  const isInBrowser = isFixable && !canPrompt && !openSettings;
   return (
-    <Banner icon="notifications-off" title={t(m[kind])} text={text}>
-      {button}
+    <Banner
+      icon="notifications-off"
+      title={t(m[kind])}
+      text={t(isInBrowser ? m.inBrowser : m[problem])}>
+      {canPrompt || isInBrowser ? (
+        <Button
+          label={canPrompt ? m.allow : m.check}
+          onPress={reminders.askPermission}
+        />
+      ) : (
+        isFixable && (
+          <Button
+            label={common.openSettings}
+            onPress={() => openSettings?.(page)}
+          />
+        )
+      )}
     </Banner>
   );
 }

@@ -7,13 +7,9 @@ import {Icon} from './Icon';
 import {layout} from './layout';
 import {Tappable} from './Tappable';
 
-export function ExternalLink({
-  label,
-  url,
-}: {
-  label: string;
-  url: string;
-}): ReactElement {
+type Props = {label: string; url: string};
+
+export function ExternalLink({label, url}: Props): ReactElement {
   const {openLink} = useHandOff();
   return (
     <Tappable role="link" onPress={() => openLink(url)} style={layout.row}>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {useHomeTown} from '../hooks/useHomeTown';
+import {useHomeTown} from '../hooks/queries/feed';
 import {useSettingsActions} from '../hooks/useStores';
 import {common} from '../i18n/common';
 import {Sheet} from './Sheet';

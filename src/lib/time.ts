@@ -4,10 +4,8 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export type TimeOfDay = {hour: number; minute: number};
-
 /** Strict, because expo-notifications accepts a NaN hour. */
-export function parseTime(time: string): TimeOfDay {
+export function parseTime(time: string): {hour: number; minute: number} {
   if (!TIME_OF_DAY.test(time)) throw new Error(`"${time}" is not HH:MM`);
   return {hour: Number(time.slice(0, 2)), minute: Number(time.slice(3))};
 }

@@ -5,8 +5,7 @@ import {useIntl} from 'react-intl';
 
 import {AfterFirstPaint} from '../components/AfterFirstPaint';
 import {HomeTownSheet} from '../components/HomeTownSheet';
-import {useFeed} from '../hooks/queries/feed';
-import {useHomeTown} from '../hooks/useHomeTown';
+import {useFeed, useHomeTown} from '../hooks/queries/feed';
 import {common, titles} from '../i18n/common';
 import {Contacts} from '../screens/Contacts';
 import {Home} from '../screens/Home';

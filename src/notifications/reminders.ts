@@ -63,15 +63,12 @@ export function createReminders(
       for (const id of stored.notificationIds) await cancel(id);
     }
     const wanted = remindersFor(stored);
-    for (const reminder of wanted) {
-      const {title, body} = reminderText(intl(), reminder);
+    for (const {remindOn, ...collection} of wanted) {
+      const {title, body} = reminderText(intl(), collection);
       await attempt(async () => {
-        const id = await notifier.schedule(
-          reminder.remindOn,
-          stored.time,
-          body,
-          {title},
-        );
+        const id = await notifier.schedule(remindOn, stored.time, body, {
+          title,
+        });
         if (id) held.add(id);
       });
     }

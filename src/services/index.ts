@@ -10,11 +10,7 @@ import {createPlacesSource, type PlacesSource} from './placesSource';
 import {createStorage, type Storage} from './storage';
 import {openMeteo, type WeatherSource} from './weatherSource';
 
-export type Addresses = {
-  feedUrl?: string;
-  overpassUrl?: string;
-  appUrl?: string;
-};
+type Addresses = {feedUrl?: string; overpassUrl?: string; appUrl?: string};
 
 export type Services = {
   appUrl?: string;

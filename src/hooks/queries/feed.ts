@@ -1,19 +1,10 @@
-import {
-  useQuery,
-  type UndefinedInitialDataOptions,
-} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
-import type {Feed} from '../../lib/feed/records';
-import type {Fetched} from '../../stores/cachedQuery';
+import type {Feed, Municipality} from '../../lib/feed/records';
 import {feedQuery} from '../../stores/feedQuery';
 import {useRuntime} from '../useRuntime';
 import {useSettings} from '../useStores';
-
-function useFeedQuery(): UndefinedInitialDataOptions<Fetched<Feed>> {
-  const {services, files} = useRuntime();
-  return feedQuery(services.feed, files.caches);
-}
 
 export type FeedView = {
   feed?: Feed;
@@ -24,8 +15,9 @@ export type FeedView = {
 
 /** The feed as it stands. Opening a screen never fetches it; `useFeedUpdates` does. */
 export function useFeed(): FeedView {
+  const {services, files} = useRuntime();
   const {data, isError, refetch} = useQuery({
-    ...useFeedQuery(),
+    ...feedQuery(services.feed, files.caches),
     enabled: false,
   });
   return {
@@ -36,11 +28,17 @@ export function useFeed(): FeedView {
   };
 }
 
+/** Missing until the feed has loaded, and if no town was chosen or it has left the feed. */
+export function useHomeTown(): Municipality | undefined {
+  const id = useSettings().homeMunicipalityId;
+  return useFeed().feed?.municipalities.find(town => town.id === id);
+}
+
 /** Refreshes at launch and, once stale, on foreground; then notifies the new alerts. */
 export function useFeedUpdates(): void {
-  const {notifyAlerts, clock} = useRuntime();
+  const {services, files, notifyAlerts, clock} = useRuntime();
   const {data, isSuccess, isFetchedAfterMount} = useQuery({
-    ...useFeedQuery(),
+    ...feedQuery(services.feed, files.caches),
     refetchOnMount: 'always',
     refetchOnReconnect: query => query.state.status !== 'error' || 'always',
   });

@@ -1,13 +1,9 @@
 import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
 
-export function FeedImage({
-  url,
-  onError,
-}: {
-  url: string;
-  onError: () => void;
-}): ReactElement {
+export type FeedImageProps = {url: string; onError: () => void};
+
+export function FeedImage({url, onError}: FeedImageProps): ReactElement {
   return (
     <Image
       source={{uri: url}}

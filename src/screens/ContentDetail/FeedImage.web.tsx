@@ -1,13 +1,9 @@
 import type {ReactElement} from 'react';
 
+import type {FeedImageProps} from './FeedImage';
+
 /** `crossOrigin` is what keeps a browser from sending the host's cookies. */
-export function FeedImage({
-  url,
-  onError,
-}: {
-  url: string;
-  onError: () => void;
-}): ReactElement {
+export function FeedImage({url, onError}: FeedImageProps): ReactElement {
   return (
     <img
       src={url}

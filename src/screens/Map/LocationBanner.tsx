@@ -18,11 +18,9 @@ const m = defineMessages({
   },
 });
 
-export function LocationBanner({
-  problem,
-}: {
-  problem: LocationProblem;
-}): ReactElement {
+type Props = {problem: LocationProblem};
+
+export function LocationBanner({problem}: Props): ReactElement {
   const {formatMessage: t} = useIntl();
   const {openSettings} = useHandOff();
   return (
