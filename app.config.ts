@@ -14,6 +14,8 @@ const TEXTS = {
     camera: 'The camera takes your profile photo, which stays on this phone.',
     photos:
       'The photo you choose becomes your profile photo, which stays on this phone.',
+    motion:
+      'The app does not use motion data. A library that finds your position for the map is able to ask for it.',
   },
   it: {
     name: 'Info Civiche',
@@ -23,8 +25,30 @@ const TEXTS = {
       'La fotocamera serve a scattare la foto del profilo, che resta su questo telefono.',
     photos:
       'La foto che scegli diventa la foto del profilo e resta su questo telefono.',
+    motion:
+      'L’app non usa i dati di movimento. Può richiederli un componente che trova la tua posizione per la mappa.',
   },
 };
+
+/** ShortcutBadger, inside expo-notifications, asks for these. The app puts no number on its icon. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 function isProductionBuild(): boolean {
   const variant = process.env.APP_VARIANT || 'development';
@@ -53,6 +77,7 @@ export default function appConfig(): ExpoConfig {
     name: TEXTS.en.name + suffix,
     slug: 'local-civic-info',
     version,
+    orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
     locales: Object.fromEntries(
@@ -64,6 +89,7 @@ export default function appConfig(): ExpoConfig {
             NSLocationWhenInUseUsageDescription: text.location,
             NSCameraUsageDescription: text.camera,
             NSPhotoLibraryUsageDescription: text.photos,
+            NSMotionUsageDescription: text.motion,
           },
           android: {app_name: text.name + suffix},
         },
@@ -84,6 +110,7 @@ export default function appConfig(): ExpoConfig {
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.ACCESS_BACKGROUND_LOCATION',
         'com.google.android.c2dm.permission.RECEIVE',
+        ...BADGE_PERMISSIONS,
       ],
     },
     web: {
@@ -95,6 +122,10 @@ export default function appConfig(): ExpoConfig {
     plugins: [
       './plugins/withoutPush',
       './plugins/withLightTheme',
+      ['./plugins/withSettingsCheck', {mapsKey}],
+      ...(isProduction ? ['./plugins/withOwnerKey'] : []),
+      // iOS 27 stops an app at launch unless it uses scenes.
+      ['expo-build-properties', {ios: {enableSceneSupport: true}}],
       ['expo-dev-client', {addGeneratedScheme: !isProduction}],
       [
         'expo-splash-screen',
@@ -123,7 +154,8 @@ export default function appConfig(): ExpoConfig {
           locationWhenInUsePermission: TEXTS.en.location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // Never shown, but the library links the motion API, and Apple refuses an upload without its text.
+          motionUsagePermission: TEXTS.en.motion,
         },
       ],
       [
