@@ -1,45 +1,107 @@
-import {execFileSync} from 'node:child_process';
+import assert from 'node:assert/strict';
 import {readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 
+import {
+  bundleFile,
+  exportBundles,
+  FEED_URL,
+  readBundle,
+  ROOT,
+  type Bundle,
+} from './headless/bundle';
+import {ENGINE, prepareLaunch, type Run} from './headless/launch';
+import {MONDAY_MORNING, residentPhone} from './headless/resident';
+import type {Platform, Step} from './headless/types';
+
 const MAX_ANDROID_BYTES = 3_900_000;
-const ROOT = path.resolve(__dirname, '..');
+const PLATFORMS: Platform[] = ['android', 'ios'];
+const OUTPUT = path.join(ROOT, '.cache', 'bundles');
+/** The scheduler counts from Sunday, which is 1. */
+const MONDAY = 2;
 
-type Platform = 'android' | 'ios';
-type Metadata = {fileMetadata: Record<Platform, {bundle: string}>};
+const START: Step[] = [
+  {do: 'launch', shows: 'Imposta il tuo calendario'},
+  {do: 'connect', shows: 'Ultime notizie'},
+];
 
-/** With source maps the debug data moves out of the bytecode, as in a release build. */
-function exportedBytes(platform: Platform): number {
-  const folder = path.join(ROOT, '.cache', 'bundles', platform);
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '--platform',
-      platform,
-      '--source-maps',
-      '--output-dir',
-      folder,
-    ],
-    {
-      cwd: ROOT,
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
-    },
+function play(bundle: Bundle, steps: Step[]): Run {
+  const feed = readFileSync(path.join(ROOT, 'feed/feed.json'), 'utf8');
+  return prepareLaunch(bundle, {
+    now: MONDAY_MORNING,
+    state: residentPhone(),
+    replies: {[FEED_URL]: feed},
+    steps,
+  })();
+}
+
+function checkStart(bundle: Bundle): void {
+  const isReanimated = (file: string): boolean =>
+    file.includes('/react-native-reanimated/');
+  assert(
+    bundle.modules.some(({file}) => isReanimated(file)),
+    'No module is recognised as Reanimated',
   );
-  const {fileMetadata} = JSON.parse(
-    readFileSync(path.join(folder, 'metadata.json'), 'utf8'),
-  ) as Metadata;
-  const {bundle} = fileMetadata[platform];
-  if (!bundle.endsWith('.hbc')) throw new Error(`${bundle} is not bytecode`);
-  return statSync(path.join(folder, bundle)).size;
+  const {evaluated} = play(bundle, START);
+  const first = evaluated.findIndex(isReanimated);
+  assert(
+    first < 0,
+    `Start-up loads Reanimated, after:\n${evaluated.slice(0, first).slice(-15).join('\n')}`,
+  );
 }
 
-const android = exportedBytes('android');
-console.log(`Android bytecode: ${android} bytes (limit ${MAX_ANDROID_BYTES})`);
-console.log(`iOS bytecode: ${exportedBytes('ios')} bytes`);
-if (android > MAX_ANDROID_BYTES) {
-  console.error(`Android is ${android - MAX_ANDROID_BYTES} bytes over.`);
-  process.exitCode = 1;
+function checkReminder(bundle: Bundle): void {
+  const {state} = play(bundle, [
+    ...START,
+    {do: 'tap', control: '^Rifiuti'},
+    {do: 'tap', control: '^Martedì: Carta'},
+    {do: 'tap', control: '^Martedì: Vetro'},
+    {do: 'tap', control: '^Salva$', shows: 'Calendario salvato'},
+  ]);
+  assert.deepEqual(
+    Object.values(state.scheduled).map(({content, trigger}) => {
+      const {type, weekday, hour, minute} = trigger ?? {};
+      return {body: content.body, type, weekday, hour, minute};
+    }),
+    [
+      {
+        body: 'Domani: Carta, Vetro',
+        type: 'weekly',
+        weekday: MONDAY,
+        hour: 20,
+        minute: 0,
+      },
+    ],
+  );
 }
+
+function checkBoot(): void {
+  const folder = path.join(OUTPUT, 'javascript');
+  exportBundles(ROOT, folder, PLATFORMS, 'javascript');
+  for (const platform of PLATFORMS) {
+    const bundle = readBundle(folder, platform);
+    checkStart(bundle);
+    checkReminder(bundle);
+    console.log(
+      `${platform} starts without Reanimated and schedules Monday's reminder (${ENGINE})`,
+    );
+  }
+}
+
+function checkSize(): void {
+  const folder = path.join(OUTPUT, 'bytecode');
+  exportBundles(ROOT, folder, PLATFORMS, 'bytecode');
+  for (const platform of PLATFORMS) {
+    const file = bundleFile(folder, platform);
+    assert(file.endsWith('.hbc'), `${file} is not bytecode`);
+    const {size} = statSync(file);
+    console.log(`${platform} bytecode: ${size} bytes`);
+    assert(
+      platform !== 'android' || size <= MAX_ANDROID_BYTES,
+      `That is ${size - MAX_ANDROID_BYTES} bytes over the limit`,
+    );
+  }
+}
+
+checkBoot();
+checkSize();
