@@ -10,7 +10,7 @@ import {
   ROOT,
   type Bundle,
 } from './headless/bundle';
-import {ENGINE, prepareLaunch, type Run} from './headless/launch';
+import {ENGINE, prepareLaunch} from './headless/launch';
 import {MONDAY_MORNING, residentPhone} from './headless/resident';
 import type {Platform, Step} from './headless/types';
 
@@ -20,44 +20,24 @@ const OUTPUT = path.join(ROOT, '.cache', 'bundles');
 /** The scheduler counts from Sunday, which is 1. */
 const MONDAY = 2;
 
-const START: Step[] = [
+const STEPS: Step[] = [
   {do: 'launch', shows: 'Imposta il tuo calendario'},
   {do: 'connect', shows: 'Ultime notizie'},
+  {do: 'tap', control: '^Rifiuti'},
+  {do: 'tap', control: '^Martedì: Carta'},
+  {do: 'tap', control: '^Martedì: Vetro'},
+  {do: 'tap', control: '^Salva$', shows: 'Calendario salvato'},
 ];
 
-function play(bundle: Bundle, steps: Step[]): Run {
+/** The launch itself fails if Reanimated is loaded. */
+function checkReminder(bundle: Bundle): void {
   const feed = readFileSync(path.join(ROOT, 'feed/feed.json'), 'utf8');
-  return prepareLaunch(bundle, {
+  const {state} = prepareLaunch(bundle, {
     now: MONDAY_MORNING,
     state: residentPhone(),
     replies: {[FEED_URL]: feed},
-    steps,
+    steps: STEPS,
   })();
-}
-
-function checkStart(bundle: Bundle): void {
-  const isReanimated = (file: string): boolean =>
-    file.includes('/react-native-reanimated/');
-  assert(
-    bundle.modules.some(({file}) => isReanimated(file)),
-    'No module is recognised as Reanimated',
-  );
-  const {evaluated} = play(bundle, START);
-  const first = evaluated.findIndex(isReanimated);
-  assert(
-    first < 0,
-    `Start-up loads Reanimated, after:\n${evaluated.slice(0, first).slice(-15).join('\n')}`,
-  );
-}
-
-function checkReminder(bundle: Bundle): void {
-  const {state} = play(bundle, [
-    ...START,
-    {do: 'tap', control: '^Rifiuti'},
-    {do: 'tap', control: '^Martedì: Carta'},
-    {do: 'tap', control: '^Martedì: Vetro'},
-    {do: 'tap', control: '^Salva$', shows: 'Calendario salvato'},
-  ]);
   assert.deepEqual(
     Object.values(state.scheduled).map(({content, trigger}) => {
       const {type, weekday, hour, minute} = trigger ?? {};
@@ -79,9 +59,7 @@ function checkBoot(): void {
   const folder = path.join(OUTPUT, 'javascript');
   exportBundles(ROOT, folder, PLATFORMS, 'javascript');
   for (const platform of PLATFORMS) {
-    const bundle = readBundle(folder, platform);
-    checkStart(bundle);
-    checkReminder(bundle);
+    checkReminder(readBundle(folder, platform));
     console.log(
       `${platform} starts without Reanimated and schedules Monday's reminder (${ENGINE})`,
     );

@@ -11,8 +11,6 @@ import type {Journey, Outcome, Report, Setup} from './types';
 
 export type StepProfile = {step: string; profile: Profiler.Profile};
 export type Run = Outcome & {
-  /** The files of the modules that ran. */
-  evaluated: string[];
   /** Their line numbers are the bundle's. */
   profiles: StepProfile[];
 };
@@ -70,10 +68,24 @@ function compileForHermes(script: string): string {
   return bytecode;
 }
 
+/** It is too heavy for start-up, and the host has no stand-in for it. */
+function refuseReanimated({modules}: Bundle, evaluated: number[]): void {
+  const isReanimated = (file = ''): boolean =>
+    file.includes('/react-native-reanimated/');
+  if (!modules.some(({file}) => isReanimated(file))) {
+    throw new Error('No module of the bundle is recognised as Reanimated');
+  }
+  const files = evaluated.map(index => modules[index]?.file);
+  const first = files.findIndex(isReanimated);
+  if (first < 0) return;
+  const before = files.slice(0, first).slice(-10).join('\n');
+  throw new Error(`The app loaded Reanimated, just after:\n${before}`);
+}
+
 /**
  * Each call of the result plays the journey in a new process: on Hermes if
  * HERMES names its VM, else on Node. It throws if a step fails, or if the app
- * throws or logs a warning.
+ * throws, logs a warning or loads Reanimated.
  */
 export function prepareLaunch(
   bundle: Bundle,
@@ -100,12 +112,12 @@ export function prepareLaunch(
     const {outcome, evaluated, errors} = JSON.parse(
       lines.pop() ?? '',
     ) as Report;
+    refuseReanimated(bundle, evaluated);
     if (!outcome || errors.length > 0) {
       throw new Error(`On ${bundle.platform}: ${errors.join('\n\n')}`);
     }
     return {
       ...outcome,
-      evaluated: evaluated.map(index => bundle.modules[index]?.file ?? ''),
       profiles: lines.map(line => JSON.parse(line) as StepProfile),
     };
   };
