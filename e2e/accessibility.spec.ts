@@ -91,7 +91,6 @@ test('the questions and a vanished favourite are accessible', async ({
   await app.goBack();
   for (const [screen, question, text, exit] of [
     ['Profile', 'Change photo', 'Gallery', 'Cancel'],
-    ['Settings and About', 'Home municipality', 'Trentola Ducenta', 'Close'],
     ['Settings and About', 'Delete all my data', 'cannot be undone', 'Cancel'],
   ]) {
     await app.button(screen).click();
@@ -100,4 +99,7 @@ test('the questions and a vanished favourite are accessible', async ({
     await app.button(exit).click();
     await app.goBack();
   }
+  await app.button('Settings and About').click();
+  await app.button('Home municipality').click();
+  await audit(page, 'Trentola Ducenta');
 });

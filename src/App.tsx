@@ -11,6 +11,7 @@ import {useStore} from 'zustand';
 
 import {AfterFirstPaint} from './components/AfterFirstPaint';
 import {CrashBoundary} from './components/CrashBoundary';
+import {TapShield} from './components/TapShield';
 import {Toast} from './components/Toast';
 import {RuntimeContext} from './contexts/RuntimeContext';
 import {useFeedUpdates} from './hooks/queries/feed';
@@ -69,6 +70,7 @@ export function App({services}: {services?: Services}): ReactElement {
             </CrashBoundary>
           </QueryClientProvider>
           <Toast />
+          <TapShield />
         </RuntimeContext>
       </SafeAreaProvider>
     </RawIntlProvider>

@@ -1,4 +1,4 @@
-import {test as base, expect, type Page} from '@playwright/test';
+import {test as base, expect, type Locator, type Page} from '@playwright/test';
 
 import {standInForSystem, type Outbox} from './browser';
 import {Network} from './network';
@@ -27,6 +27,20 @@ export class App {
     await this.page.getByRole('radio', {name: town}).click();
     await this.button('Continue').click();
     await expect(this.text('Set up your calendar')).toBeVisible();
+  }
+
+  /** Two real clicks on one spot, whatever has come under it in between. */
+  async doubleTap(target: Locator): Promise<void> {
+    await target.click({trial: true});
+    const {x, y, width, height} = (await target.boundingBox())!;
+    const spot = [x + width / 2, y + height / 2] as const;
+    // The page's clock is held, so that a busy machine cannot stretch the gap.
+    const now = await this.page.evaluate(() => Date.now());
+    await this.page.clock.pauseAt(now + 5000);
+    await this.page.mouse.click(...spot);
+    await this.page.clock.runFor(350);
+    await this.page.mouse.click(...spot);
+    await this.page.clock.resume();
   }
 
   async openTab(name: string): Promise<void> {

@@ -2,18 +2,20 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type {ReactElement, ReactNode} from 'react';
+import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useTapGuard} from '../hooks/useTapGuard';
 import {common} from '../i18n/common';
 import {colors, radius, spacing} from '../lib/theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import type {IconName} from './Icon';
 import {layout} from './layout';
+import {TapShield} from './TapShield';
 import {Toast} from './Toast';
 
 type Props = {
@@ -42,6 +44,11 @@ export function Sheet({
 }: Props): ReactElement {
   const {formatMessage: t} = useIntl();
   const {top, bottom} = useSafeAreaInsets();
+  const guardTaps = useTapGuard();
+  useLayoutEffect(() => {
+    guardTaps();
+    return guardTaps;
+  }, [guardTaps]);
   return (
     <Modal
       transparent
@@ -79,6 +86,7 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
         <Toast />
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

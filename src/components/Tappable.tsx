@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {useCanTap} from '../hooks/useTapGuard';
 import {TOUCH_TARGET} from '../lib/theme';
 
 export type TappableProps = Omit<PressableProps, 'style'> & {
@@ -14,7 +15,13 @@ export type TappableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** What every control is built on: a role, a full-size target and a pressed look. */
-export function Tappable({style, ...rest}: TappableProps): ReactElement {
+export function Tappable({
+  style,
+  onPress,
+  ...rest
+}: TappableProps): ReactElement {
+  // On a slow phone a second tap can be on its way before the shield is drawn.
+  const canTap = useCanTap();
   return (
     <Pressable
       role="button"
@@ -23,6 +30,7 @@ export function Tappable({style, ...rest}: TappableProps): ReactElement {
         style,
         (pressed || rest.disabled) && styles.faded,
       ]}
+      onPress={event => canTap() && onPress?.(event)}
       {...rest}
     />
   );

@@ -1,49 +1,49 @@
-import {useState, type ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
 
 import {useFeed} from '../hooks/queries/feed';
+import {townMessages} from '../i18n/towns';
+import type {StackRoutes, TownAnswer} from '../types/routes';
 import {Button} from './Button';
-import {Sheet} from './Sheet';
-import {TownList} from './TownList';
-
-const m = defineMessages({
-  town: {id: 'townFilter.town', defaultMessage: 'Municipality'},
-  all: {id: 'townFilter.all', defaultMessage: 'All towns'},
-});
 
 type Props = {townId: string | null; onChange: (townId: string | null) => void};
 
+/** Opens the page of towns, which answers through the params of this screen's route. */
 export function TownFilter({townId, onChange}: Props): ReactElement {
   const {formatMessage: t} = useIntl();
-  const [isOpen, setIsOpen] = useState(false);
+  const navigation =
+    useNavigation<NavigationProp<StackRoutes, 'ContentList'>>();
+  const route = useRoute<RouteProp<Record<string, TownAnswer | undefined>>>();
+  const chosenTownId = route.params?.chosenTownId;
   const name =
     useFeed().feed?.municipalities.find(({id}) => id === townId)?.name ??
-    t(m.all);
-  function choose(id: string | null): void {
+    t(townMessages.all);
+
+  const take = useEffectEvent((id: string | null) => {
+    navigation.setParams({chosenTownId: undefined});
     onChange(id);
-    setIsOpen(false);
-  }
+  });
+  useEffect(() => {
+    if (chosenTownId !== undefined) take(chosenTownId);
+  }, [chosenTownId]);
+
   return (
-    <>
-      <Button
-        look="outlined"
-        icon="filter-list"
-        label={`${t(m.town)}: ${name}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet
-          icon="location-city"
-          title={t(m.town)}
-          onClose={() => setIsOpen(false)}>
-          <TownList
-            label={t(m.town)}
-            allLabel={t(m.all)}
-            townId={townId}
-            onChoose={choose}
-          />
-        </Sheet>
-      )}
-    </>
+    <Button
+      look="outlined"
+      icon="filter-list"
+      label={`${t(townMessages.town)}: ${name}`}
+      onPress={() =>
+        navigation.navigate('FilterTown', {
+          townId,
+          replyTo: {source: route.key, target: navigation.getState().key},
+        })
+      }
+    />
   );
 }

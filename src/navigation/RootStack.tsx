@@ -10,7 +10,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useServices} from '../hooks/useRuntime';
 import {useSettings, useUnreadable} from '../hooks/useStores';
+import {useTapGuard} from '../hooks/useTapGuard';
 import {common, titles} from '../i18n/common';
+import {townMessages} from '../i18n/towns';
 import {colors} from '../lib/theme';
 import {ContentDetail} from '../screens/ContentDetail';
 import {ContentList} from '../screens/ContentList';
@@ -19,6 +21,8 @@ import {OtherWaste} from '../screens/OtherWaste';
 import {Profile} from '../screens/Profile';
 import {ReminderHelp} from '../screens/ReminderHelp';
 import {Settings} from '../screens/Settings';
+import {FilterTown} from '../screens/Towns/FilterTown';
+import {HomeTown} from '../screens/Towns/HomeTown';
 import {Unavailable} from '../screens/Unavailable';
 import {Welcome} from '../screens/Welcome';
 import type {StackRoutes} from '../types/routes';
@@ -44,6 +48,8 @@ const TITLES = {
   ContentDetail: titles.ContentList,
   Settings: common.settings,
   Unavailable: titles.Favourites,
+  HomeTown: common.chooseTown,
+  FilterTown: townMessages.town,
 };
 
 export function RootStack(): ReactElement {
@@ -51,6 +57,7 @@ export function RootStack(): ReactElement {
   const {notifier} = useServices();
   const {bottom} = useSafeAreaInsets();
   const navigation = useNavigationContainerRef<StackRoutes>();
+  const guardTaps = useTapGuard();
   const [isReady, setIsReady] = useState(false);
   const isUnreadable = useUnreadable('settings') !== undefined;
   const hasAccepted =
@@ -75,6 +82,8 @@ export function RootStack(): ReactElement {
       theme={THEME}
       onReady={() => setIsReady(true)}>
       <Stack.Navigator
+        // The first page of a launch was opened by no tap.
+        screenListeners={{focus: () => isReady && guardTaps()}}
         screenOptions={({route}) => ({
           ...HEADER,
           title: t(TITLES[route.name]),
@@ -99,6 +108,8 @@ export function RootStack(): ReactElement {
             <Stack.Screen name="Favourites" getComponent={() => Favourites} />
             <Stack.Screen name="Profile" getComponent={() => Profile} />
             <Stack.Screen name="Settings" getComponent={() => Settings} />
+            <Stack.Screen name="HomeTown" getComponent={() => HomeTown} />
+            <Stack.Screen name="FilterTown" getComponent={() => FilterTown} />
           </>
         ) : (
           <Stack.Screen name="Welcome" getComponent={() => Welcome} />

@@ -5,6 +5,7 @@ import {createStore, type StoreApi} from 'zustand';
 import type {Services} from '../services';
 import {createClock, type Clock} from './clock';
 import {createLanguage, type LanguageStore} from './language';
+import {createTapGuard, type TapGuard} from './tapGuard';
 import {createToast, type ToastStore} from './toast';
 import {openUserData, type UserData} from './userData';
 
@@ -14,6 +15,7 @@ export type Runtime = {
   clock: Clock;
   language: LanguageStore;
   toast: ToastStore;
+  tapGuard: TapGuard;
   /** Each deletion replaces `userData`, so that late work cannot reach the new one. */
   current: StoreApi<{userData: UserData; deletions: number}>;
   /** Syncs the reminders and starts to follow the phone. Returns how to stop. */
@@ -27,6 +29,7 @@ export function createRuntime(services: Services): Runtime {
   const clock = createClock();
   const language = createLanguage(environment);
   const toast = createToast();
+  const tapGuard = createTapGuard();
   const queue = new Mutex();
   const open = (): UserData => openUserData(services, queue, language, toast);
   const current = createStore(() => ({userData: open(), deletions: 0}));
@@ -47,6 +50,7 @@ export function createRuntime(services: Services): Runtime {
     clock,
     language,
     toast,
+    tapGuard,
     current,
 
     start() {
@@ -64,6 +68,7 @@ export function createRuntime(services: Services): Runtime {
 
     async deleteAllData() {
       const {userData, deletions} = current.getState();
+      tapGuard.raise();
       userData.files.deleteAll();
       userData.queryClient.clear();
       current.setState({userData: open(), deletions: deletions + 1});

@@ -8,11 +8,14 @@ import type {Weekday} from './waste';
 /** Where the map should open: on one of its places, or on a content item's spot. */
 export type MapTarget = {placeId?: string; spot?: Point & {name: string}};
 
+/** What the page of towns hands back to a screen's `TownFilter`. Null is all towns. */
+export type TownAnswer = {chosenTownId?: string | null};
+
 export type TabRoutes = {
   Home: {alertId: string} | undefined;
   Map: MapTarget | undefined;
   Waste: undefined;
-  Contacts: undefined;
+  Contacts: TownAnswer | undefined;
   More: undefined;
 };
 
@@ -21,12 +24,18 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   OtherWaste: {weekday: Weekday};
   ReminderHelp: undefined;
-  ContentList: undefined;
+  ContentList: TownAnswer | undefined;
   ContentDetail: {id: string; title: string};
   Unavailable: FavouriteTarget;
   Favourites: undefined;
   Profile: undefined;
   Settings: undefined;
+  HomeTown: undefined;
+  /** `replyTo` holds the keys of the asking route and of its navigator. */
+  FilterTown: {
+    townId: string | null;
+    replyTo: {source: string; target: string};
+  };
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -6,7 +6,6 @@ import {AccessBanner} from '../../components/AccessBanner';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FeedStatus} from '../../components/FeedStatus';
-import {HomeTownSheet} from '../../components/HomeTownSheet';
 import {layout} from '../../components/layout';
 import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
@@ -19,6 +18,7 @@ import {useDeleteAllData, useServices, useToast} from '../../hooks/useRuntime';
 import {useSettings, useSettingsActions} from '../../hooks/useStores';
 import {common} from '../../i18n/common';
 import {colors} from '../../lib/theme';
+import type {StackProps} from '../../types/routes';
 import {About} from './About';
 
 const m = defineMessages({
@@ -44,7 +44,7 @@ const m = defineMessages({
   confirm: {id: 'settings.confirm', defaultMessage: 'Delete'},
 });
 
-export function Settings(): ReactElement {
+export function Settings({navigation}: StackProps<'Settings'>): ReactElement {
   const {formatMessage: t} = useIntl();
   const {appUrl} = useServices();
   const deleteAllData = useDeleteAllData();
@@ -55,8 +55,7 @@ export function Settings(): ReactElement {
   const town = useHomeTown();
   const {showIfFails} = useToast();
   const {share} = useHandOff();
-  const [sheet, setSheet] = useState<'town' | 'erase'>();
-  const close = (): void => setSheet(undefined);
+  const [isAsking, setIsAsking] = useState(false);
 
   return (
     <Page>
@@ -66,7 +65,7 @@ export function Settings(): ReactElement {
           icon="location-city"
           title={t(m.town)}
           details={[town?.name ?? t(common.chooseTown)]}
-          onPress={() => setSheet('town')}
+          onPress={() => navigation.navigate('HomeTown')}
         />
       )}
       <View style={layout.stack}>
@@ -90,18 +89,17 @@ export function Settings(): ReactElement {
           icon="delete-forever"
           tint={colors.red}
           title={t(m.erase)}
-          onPress={() => setSheet('erase')}
+          onPress={() => setIsAsking(true)}
         />
       </View>
       <About />
-      {sheet === 'town' && <HomeTownSheet onClose={close} />}
-      {sheet === 'erase' && (
+      {isAsking && (
         <Sheet
           icon="delete-forever"
           title={t(m.erase)}
           text={t(m.eraseText)}
           closeLabel={common.cancel}
-          onClose={close}>
+          onClose={() => setIsAsking(false)}>
           <Button
             look="destructive"
             label={m.confirm}

@@ -4,6 +4,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, RefreshControl} from 'react-native';
 
 import {App} from '../../../src/App';
+import {TAP_GUARD_TIME} from '../../../src/runtime/tapGuard';
 import {createServices} from '../../../src/services';
 import {disk} from '../../storage/disk';
 import {camera, files} from './camera';
@@ -37,9 +38,11 @@ export async function wait(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** Several rounds, since React commits only between them and one reply can start the next request. */
+/** Several rounds, since React commits only between them and one reply can start the next request. Then the tap guard lapses. */
 export async function settle() {
   for (let round = 0; round < 6; round++) await wait(50);
+  const shields = screen.queryAllByTestId('tapShield', {hidden: true});
+  if (shields.length > 0) await wait(TAP_GUARD_TIME);
 }
 
 export async function launch() {
@@ -60,6 +63,13 @@ export async function restart() {
 export async function tap(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, {name}));
   await settle();
+}
+
+/** Two quick taps, the second on `then`, which the first has brought under the finger. */
+export async function doubleTap(name: string | RegExp, then: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', {name}));
+  await wait(150);
+  await tap(then);
 }
 
 export const openTab = (name: string) => tap(name, 'tab');
