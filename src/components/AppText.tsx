@@ -6,6 +6,12 @@ import {TITLE_FONT} from './titleFont';
 
 type Props = TextProps & {variant?: keyof typeof styles; color?: string};
 
+/** Any larger and "Indifferenziato" would break across lines on a small phone. */
+const MAX_SCALES: Partial<Record<keyof typeof styles, number>> = {
+  title: 1.4,
+  heading: 1.7,
+};
+
 export function AppText({
   variant = 'body',
   color,
@@ -16,8 +22,7 @@ export function AppText({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      // Any larger and "Indifferenziato" would break across lines on a small phone.
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : undefined}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       style={[styles[variant], color ? {color} : null, style]}
       {...rest}
     />

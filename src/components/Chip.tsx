@@ -5,22 +5,23 @@ import {colors, radius, spacing} from '../lib/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {layout} from './layout';
-import {Tappable} from './Tappable';
+import {Tappable, type TappableProps} from './Tappable';
 
 type Props = {
   label: string;
   role: 'checkbox' | 'radio';
   isOn: boolean;
   onPress: () => void;
+  style?: TappableProps['style'];
 };
 
-export function Chip({label, role, isOn, onPress}: Props): ReactElement {
+export function Chip({label, role, isOn, onPress, style}: Props): ReactElement {
   return (
     <Tappable
       role={role}
       aria-checked={isOn}
       onPress={onPress}
-      style={[styles.chip, isOn && styles.on]}>
+      style={[styles.chip, isOn && styles.on, style]}>
       {isOn && <Icon name="check" size={18} color={colors.deepBlue} />}
       <AppText
         color={isOn ? colors.deepBlue : colors.text}

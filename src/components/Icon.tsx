@@ -27,16 +27,23 @@ export const icons: Record<WasteType | PlaceKind | ContentCategory, IconName> =
     culture: 'museum',
   };
 
-type Props = {name: IconName; size?: number; color?: string};
+type Props = {name: IconName; size?: number; color?: string; ground?: string};
 
 /** Decorative: the words beside it carry the meaning. It holds its place while the font loads. */
 export function Icon({
   name,
   size = 24,
   color = colors.muted,
+  ground,
 }: Props): ReactElement {
   return (
-    <View aria-hidden style={{width: size, height: size}}>
+    <View
+      aria-hidden
+      style={
+        ground
+          ? {padding: 3, borderRadius: 6, backgroundColor: ground}
+          : {width: size, height: size}
+      }>
       <MaterialIcons name={name} size={size} color={color} />
     </View>
   );

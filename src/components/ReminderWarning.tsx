@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {useReminderProblem, useReminders} from '../hooks/useReminders';
+import {
+  useReminderProblem,
+  useReminders,
+  useReminderStatus,
+} from '../hooks/useReminders';
 import {common} from '../i18n/common';
 import {AccessBanner} from './AccessBanner';
 import {Banner} from './Banner';
@@ -32,14 +36,16 @@ export function ReminderWarning(): ReactElement | null {
   const {formatMessage: t} = useIntl();
   const reminders = useReminders();
   const problem = useReminderProblem();
-  if (!problem) return null;
+  const {isAsking} = useReminderStatus();
+  // The system's own prompt is enough for now.
+  if (!problem || isAsking) return null;
   if (problem === 'unreadable')
     return <Banner title={t(m.damaged)} text={t(m.damagedText)} />;
   if (problem !== 'schedulingFailed')
     return <AccessBanner kind="reminder" problem={problem} />;
   return (
     <Banner title={t(m.failed)} text={t(m.failedText)}>
-      <Button label={common.retry} onPress={reminders.sync} />
+      <Button label={common.retry} onPress={reminders.rearm} />
     </Banner>
   );
 }

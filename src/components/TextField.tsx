@@ -9,9 +9,9 @@ import {layout} from './layout';
 /** Far above any field's own limit: it only stops a huge paste. */
 const MAX_TYPED = 500;
 
-type Props = TextInputProps & {label: string; error?: string};
+type Props = TextInputProps & {label: string; hint?: string; error?: string};
 
-export function TextField({label, error, ...rest}: Props): ReactElement {
+export function TextField({label, hint, error, ...rest}: Props): ReactElement {
   return (
     <View style={layout.stack}>
       <AppText variant="strong">{label}</AppText>
@@ -22,6 +22,7 @@ export function TextField({label, error, ...rest}: Props): ReactElement {
         style={styles.input}
         {...rest}
       />
+      {hint ? <AppText variant="small">{hint}</AppText> : null}
       {error ? <Banner text={error} /> : null}
     </View>
   );

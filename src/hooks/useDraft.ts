@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 
-import type {WastePlan} from '../types/waste';
+import type {PlanChange, WastePlan} from '../types/waste';
 import {useRuntime} from './useRuntime';
 import {useCalendar} from './useStores';
 
@@ -16,7 +16,7 @@ export function useDraft(): WastePlan {
 }
 
 export function useDraftActions(): {
-  edit: (change: (plan: WastePlan) => Partial<WastePlan>) => void;
+  edit: (change: PlanChange) => void;
   discard: () => void;
 } {
   const {calendar, draft} = useRuntime().stores;

@@ -1,12 +1,15 @@
 import {useStore} from 'zustand';
 
 import type {AccessProblem, NotificationKind} from '../lib/notificationAccess';
-import {remindersFor} from '../lib/waste/collections';
-import type {Reminders} from '../notifications/reminders';
+import {hasReminders} from '../lib/waste/requests';
+import type {Reminders, ReminderStatus} from '../notifications/reminders';
 import {useRuntime} from './useRuntime';
-import {useCalendar} from './useStores';
+import {useCalendar, useUnreadable} from './useStores';
 
 export const useReminders = (): Reminders => useRuntime().reminders;
+
+export const useReminderStatus = (): ReminderStatus =>
+  useStore(useReminders().status);
 
 /** What keeps the phone from showing this kind of notification, as last seen. */
 export function useAccessProblem(
@@ -18,11 +21,11 @@ export function useAccessProblem(
 /** Why the saved calendar cannot remind the resident, if it cannot. */
 export function useReminderProblem():
   AccessProblem | 'schedulingFailed' | 'unreadable' | undefined {
-  const {stores, reminders} = useRuntime();
+  const isUnreadable = useUnreadable('calendar');
   const calendar = useCalendar();
   const access = useAccessProblem('reminder');
-  const hasFailed = useStore(reminders.status, state => state.hasFailed);
-  if (stores.calendar.isUnreadable()) return 'unreadable';
-  if (access && remindersFor(calendar).length > 0) return access;
+  const hasFailed = useStore(useReminders().status, state => state.hasFailed);
+  if (isUnreadable) return 'unreadable';
+  if (access && hasReminders(calendar)) return access;
   return hasFailed ? 'schedulingFailed' : undefined;
 }

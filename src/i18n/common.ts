@@ -53,6 +53,8 @@ export const titles = defineMessages({
   Waste: {id: 'titles.Waste', defaultMessage: 'Waste'},
   Contacts: {id: 'titles.Contacts', defaultMessage: 'Contacts'},
   More: {id: 'titles.More', defaultMessage: 'More'},
+  Calendar: {id: 'titles.WasteEditor', defaultMessage: 'Calendar'},
+  Rhythm: {id: 'titles.WasteRhythm', defaultMessage: 'How often'},
   OtherWaste: {id: 'titles.OtherWaste', defaultMessage: 'Other waste'},
   ReminderHelp: {id: 'titles.ReminderHelp', defaultMessage: 'Help'},
   ContentList: {id: 'titles.ContentList', defaultMessage: 'News'},

@@ -1,8 +1,9 @@
 import {defineMessages, type IntlShape} from 'react-intl';
 
 import {capitalise} from '../lib/text';
-import type {Collection} from '../lib/waste/collections';
-import type {WasteKind, Weekday} from '../types/waste';
+import {printedWeekday} from '../lib/waste/leaflet';
+import {weekdayOf} from '../lib/waste/week';
+import type {Leaflet, WasteKind, Weekday} from '../types/waste';
 
 const weekdays = defineMessages({
   1: {id: 'weekday.1', defaultMessage: 'Monday'},
@@ -33,16 +34,13 @@ export const wasteMessages = defineMessages({
     id: 'waste.switchedOff',
     defaultMessage: 'You have switched reminders off.',
   },
-  saved: {id: 'waste.saved', defaultMessage: 'Calendar saved'},
+  rhythms: {id: 'waste.rhythms', defaultMessage: 'Not every week?'},
   unsaved: {id: 'waste.unsaved', defaultMessage: 'Unsaved changes'},
   help: {id: 'waste.help', defaultMessage: 'Reminder late or missing?'},
 });
 
-const phrases = defineMessages<{collectionOn: {weekday: string}}>({
-  collectionOn: {
-    id: 'waste.collectionOn',
-    defaultMessage: '{weekday} collection',
-  },
+const phrases = defineMessages<{evening: {day: string}}>({
+  evening: {id: 'waste.evening', defaultMessage: '{day} evening'},
 });
 
 /** As it is written inside a sentence, which in Italian is lower case. */
@@ -54,32 +52,41 @@ export function wasteName(intl: IntlShape, kind: WasteKind): string {
   return kind.customLabel ?? intl.formatMessage(types[kind.wasteType]);
 }
 
+/** "15 January" */
+export function dayAndMonth(intl: IntlShape, date: Date): string {
+  return intl.formatDate(date, {day: 'numeric', month: 'long'});
+}
+
+/** "Friday 15 January" */
+export function dateName(intl: IntlShape, date: Date): string {
+  return `${weekdayName(intl, weekdayOf(date))} ${dayAndMonth(intl, date)}`;
+}
+
+/** "Monday evening" */
+export function eveningName(intl: IntlShape, weekday: Weekday): string {
+  return intl.formatMessage(phrases.evening, {day: weekdayName(intl, weekday)});
+}
+
+/** A collection day as the resident's leaflet heads it: "Tuesday", or "Monday evening". */
+export function rowName(
+  intl: IntlShape,
+  weekday: Weekday,
+  leaflet: Leaflet,
+): string {
+  const name = leaflet === 'evenings' ? eveningName : weekdayName;
+  return capitalise(name(intl, printedWeekday(weekday, leaflet)));
+}
+
 /** "Tuesday: Paper, Glass" */
 export function wasteLine(
   intl: IntlShape,
-  when: Weekday | 'today' | 'tomorrow',
+  when: string,
   kinds: WasteKind[],
 ): string {
-  const day =
-    typeof when === 'number'
-      ? capitalise(weekdayName(intl, when))
-      : intl.formatMessage(wasteMessages[when]);
-  return `${day}: ${kinds.map(kind => wasteName(intl, kind)).join(', ')}`;
+  return `${capitalise(when)}: ${kinds.map(kind => wasteName(intl, kind)).join(', ')}`;
 }
 
-/** Names the weekday, because a late "Tomorrow" can arrive after midnight. */
-export function collectionTitle(intl: IntlShape, weekday: Weekday): string {
-  return intl.formatMessage(phrases.collectionOn, {
-    weekday: weekdayName(intl, weekday),
-  });
-}
-
-export function reminderText(
-  intl: IntlShape,
-  {weekday, entries}: Collection,
-): {title: string; body: string} {
-  return {
-    title: collectionTitle(intl, weekday),
-    body: wasteLine(intl, 'tomorrow', entries),
-  };
+/** The spec's line: "Tomorrow: Paper, Glass". */
+export function tomorrowLine(intl: IntlShape, kinds: WasteKind[]): string {
+  return wasteLine(intl, intl.formatMessage(wasteMessages.tomorrow), kinds);
 }

@@ -24,6 +24,8 @@ export const colors = {
 export const spacing = {xs: 4, s: 8, m: 12, l: 16, page: 20} as const;
 export const radius = {box: 12, sheet: 20, pill: 28} as const;
 export const TOUCH_TARGET = 48;
+/** Above this font scale, what stood side by side is stacked. */
+export const LARGE_TEXT = 1.2;
 
 /** UNI 11686 bin colours: `fill` under `ink`, and `tint` for an icon on white. */
 export const binColors: Record<

@@ -4,7 +4,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useState, type ReactElement} from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import {useIntl} from 'react-intl';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -17,17 +22,22 @@ import {colors} from '../lib/theme';
 import {ContentDetail} from '../screens/ContentDetail';
 import {ContentList} from '../screens/ContentList';
 import {Favourites} from '../screens/Favourites';
-import {OtherWaste} from '../screens/OtherWaste';
 import {Profile} from '../screens/Profile';
-import {ReminderHelp} from '../screens/ReminderHelp';
 import {Settings} from '../screens/Settings';
 import {FilterTown} from '../screens/Towns/FilterTown';
 import {HomeTown} from '../screens/Towns/HomeTown';
 import {Unavailable} from '../screens/Unavailable';
+import {EditorPage} from '../screens/Waste/Editor';
+import {LeafletPage} from '../screens/Waste/LeafletQuestion';
+import {OtherWaste} from '../screens/Waste/OtherWaste';
+import {ReminderHelp} from '../screens/Waste/ReminderHelp';
+import {RhythmChoice} from '../screens/Waste/RhythmChoice';
+import {RhythmList} from '../screens/Waste/RhythmList';
 import {Welcome} from '../screens/Welcome';
 import type {StackRoutes} from '../types/routes';
 import {HEADER} from './header';
 import {Tabs} from './Tabs';
+import {TonightNotice} from './TonightNotice';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -41,6 +51,24 @@ const THEME = {
   },
 };
 
+/** Each is loaded when it is first opened. */
+const PAGES = {
+  WasteEditor: () => EditorPage,
+  OtherWaste: () => OtherWaste,
+  WasteRhythms: () => RhythmList,
+  WasteRhythm: () => RhythmChoice,
+  WasteLeaflet: () => LeafletPage,
+  ReminderHelp: () => ReminderHelp,
+  ContentList: () => ContentList,
+  ContentDetail: () => ContentDetail,
+  Unavailable: () => Unavailable,
+  Favourites: () => Favourites,
+  Profile: () => Profile,
+  Settings: () => Settings,
+  HomeTown: () => HomeTown,
+  FilterTown: () => FilterTown,
+};
+
 const TITLES = {
   ...titles,
   Welcome: common.appName,
@@ -48,6 +76,10 @@ const TITLES = {
   ContentDetail: titles.ContentList,
   Settings: common.settings,
   Unavailable: titles.Favourites,
+  WasteEditor: titles.Calendar,
+  WasteLeaflet: titles.Calendar,
+  WasteRhythms: titles.Rhythm,
+  WasteRhythm: titles.Rhythm,
   HomeTown: common.chooseTown,
   FilterTown: townMessages.town,
 };
@@ -69,7 +101,7 @@ export function RootStack(): ReactElement {
       navigation.navigate(
         'Tabs',
         kind === 'reminder'
-          ? {screen: 'Waste'}
+          ? {screen: 'Waste', params: {reminderKey: key}}
           : {screen: 'Home', params: {alertId: key}},
         {pop: true},
       ),
@@ -84,6 +116,16 @@ export function RootStack(): ReactElement {
       <Stack.Navigator
         // The first page of a launch was opened by no tap.
         screenListeners={{focus: () => isReady && guardTaps()}}
+        screenLayout={({route, children}) =>
+          route.name === 'Tabs' ? (
+            children
+          ) : (
+            <>
+              {children}
+              <TonightNotice />
+            </>
+          )
+        }
         screenOptions={({route}) => ({
           ...HEADER,
           title: t(TITLES[route.name]),
@@ -94,22 +136,13 @@ export function RootStack(): ReactElement {
         {hasAccepted ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="OtherWaste" getComponent={() => OtherWaste} />
-            <Stack.Screen
-              name="ReminderHelp"
-              getComponent={() => ReminderHelp}
-            />
-            <Stack.Screen name="ContentList" getComponent={() => ContentList} />
-            <Stack.Screen
-              name="ContentDetail"
-              getComponent={() => ContentDetail}
-            />
-            <Stack.Screen name="Unavailable" getComponent={() => Unavailable} />
-            <Stack.Screen name="Favourites" getComponent={() => Favourites} />
-            <Stack.Screen name="Profile" getComponent={() => Profile} />
-            <Stack.Screen name="Settings" getComponent={() => Settings} />
-            <Stack.Screen name="HomeTown" getComponent={() => HomeTown} />
-            <Stack.Screen name="FilterTown" getComponent={() => FilterTown} />
+            {(Object.keys(PAGES) as (keyof typeof PAGES)[]).map(name => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={PAGES[name] as () => ComponentType}
+              />
+            ))}
           </>
         ) : (
           <Stack.Screen name="Welcome" getComponent={() => Welcome} />

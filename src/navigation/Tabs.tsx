@@ -37,10 +37,10 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 function renderBar(props: BottomTabBarProps): ReactElement {
-  const {routes, index} = props.state;
+  const name = props.state.routes[props.state.index]?.name;
   return (
     <>
-      <TonightNotice isHome={routes[index]?.name === 'Home'} />
+      <TonightNotice hasCard={name === 'Home' || name === 'Waste'} />
       <BottomTabBar {...props} />
     </>
   );

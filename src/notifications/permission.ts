@@ -7,6 +7,7 @@ import {
   type AccessProblem,
   type NotificationKind,
 } from '../lib/notificationAccess';
+import {NoAnswerError} from './deadlines';
 import type {Dependencies} from './dependencies';
 
 const m = defineMessages({
@@ -19,9 +20,13 @@ type Problems = Partial<Record<NotificationKind, AccessProblem>>;
 export type Permission = {
   /** What stands in the way of each kind of notification, as last seen. */
   problems: StoreApi<Problems>;
+  nameChannels: () => Promise<void>;
   /** Looks again, without prompting. */
   check: () => Promise<void>;
-  /** Prompts unless permission is granted: whether a prompt can still appear is only the phone's guess. */
+  /**
+   * Prompts unless permission is granted: whether a prompt can still appear is
+   * only the phone's guess. It never rejects, and waits only a few seconds.
+   */
   ask: () => Promise<void>;
 };
 
@@ -31,7 +36,7 @@ export function createPermission({
   intl,
 }: Dependencies): Permission {
   const problems = createStore<Problems>(() => ({}));
-  let prompt: Promise<void> | undefined;
+  let asking: Promise<void> | undefined;
 
   function nameChannels(): Promise<void> {
     return notifier.nameChannels({
@@ -40,11 +45,20 @@ export function createPermission({
     });
   }
 
-  async function promptOnce(): Promise<void> {
-    if (isGranted(await notifier.status('reminder'))) return;
+  async function prompt(): Promise<void> {
+    if (isGranted((await notifier.status()).reminder)) return;
     // Android 13 shows no prompt for an app that has no channel.
     await nameChannels();
-    await notifier.requestPermission();
+    await notifier.requestPermission().catch((error: unknown) => {
+      // The resident is still reading. The late answer brings a new check.
+      if (error instanceof NoAnswerError)
+        void error.answer.then(markAsked, () => undefined);
+      throw error;
+    });
+    markAsked();
+  }
+
+  function markAsked(): void {
     if (history.getState().notificationPermission === 'neverAsked') {
       history.actions.setPermission('refused');
     }
@@ -52,15 +66,13 @@ export function createPermission({
 
   return {
     problems,
+    nameChannels,
 
     async check() {
-      await nameChannels();
-      const reminder = await notifier.status('reminder');
-      const alert = await notifier.status('alert');
+      const {reminder, alert} = await notifier.status();
       const seen = history.getState().notificationPermission;
-      if (isGranted(reminder) && seen !== 'granted') {
+      if (isGranted(reminder) && seen !== 'granted')
         history.actions.setPermission('granted');
-      }
       problems.setState({
         reminder: accessProblem(reminder, seen),
         alert: accessProblem(alert, seen),
@@ -68,8 +80,11 @@ export function createPermission({
     },
 
     ask() {
-      prompt ??= promptOnce().finally(() => (prompt = undefined));
-      return prompt;
+      // If asking fails, the banner that follows says that permission is missing.
+      asking ??= prompt()
+        .catch(() => undefined)
+        .finally(() => (asking = undefined));
+      return asking;
     },
   };
 }

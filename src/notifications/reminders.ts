@@ -1,127 +1,121 @@
-import {defineMessages} from 'react-intl';
 import {createStore, type StoreApi} from 'zustand';
 
-import {reminderText} from '../i18n/waste';
-import {nextReminder, remindersFor} from '../lib/waste/collections';
-import {reminderId} from '../services/notifier/ids';
-import {WEEKDAYS, type WastePlan} from '../types/waste';
+import {testReminderText} from '../i18n/reminders';
+import {hasReminders} from '../lib/waste/requests';
+import type {PlanChange, WastePlan} from '../types/waste';
 import type {Dependencies} from './dependencies';
 import type {Permission} from './permission';
+import {syncReminders} from './syncReminders';
 
-const m = defineMessages({
-  testTitle: {id: 'testReminder.title', defaultMessage: 'Test reminder'},
-  testBody: {
-    id: 'testReminder.body',
-    defaultMessage: 'Your waste reminders will arrive like this.',
-  },
-});
-
-const phrases = defineMessages<{testExample: {body: string}}>({
-  testExample: {
-    id: 'testReminder.example',
-    defaultMessage: 'This is only a test. The next real one will say “{body}”.',
-  },
-});
+export type ReminderStatus = {
+  /** True from a Save until its permission prompt and its first run are over. */
+  isAsking: boolean;
+  /** Whether the phone refused or ignored a call in the latest run. */
+  hasFailed: boolean;
+  /** When the latest run ended. It may have moved tonight's alarm to next week. */
+  syncedAt?: Date;
+};
 
 export type Reminders = {
-  /** When the phone was last synced, and whether it refused a call then. */
-  status: StoreApi<{syncedAt: Date; hasFailed: boolean}>;
+  status: StoreApi<ReminderStatus>;
   /** Makes the phone match the stored calendar. It never prompts and never rejects. */
   sync: () => Promise<void>;
-  /** False if the calendar could not be stored, in which case nothing has changed. */
-  save: (plan: WastePlan) => Promise<boolean>;
+  /** Like `sync`, but takes nothing as already armed. */
+  rearm: () => Promise<void>;
+  /** Stores the editor's plan, asks for permission, then syncs. False if nothing could be stored. */
+  save: (plan: WastePlan) => boolean;
+  /** Changes the saved calendar at once, and any unsaved edits with it. */
+  change: (change: PlanChange) => boolean;
+  /** Cancels everything at once, the tray included, then arms what is stored. Rejects if the phone refused. */
+  clear: () => Promise<void>;
   askPermission: () => Promise<void>;
   /** False if the phone did not show it. */
   sendTest: () => Promise<boolean>;
 };
 
 export function createReminders(
-  {notifier, stores: {calendar, draft}, intl, enqueue}: Dependencies,
+  dependencies: Dependencies,
   permission: Permission,
 ): Reminders {
-  const status = createStore(() => ({syncedAt: new Date(), hasFailed: false}));
+  const {notifier, stores, intl, enqueue} = dependencies;
+  const {calendar, draft} = stores;
+  const status = createStore<ReminderStatus>(() => ({
+    isAsking: false,
+    hasFailed: false,
+  }));
+  const sent = new Map<string, string>();
+  /** The run that has yet to start. It reads the latest calendar, so all who ask meanwhile share it. */
+  let waiting:
+    {isSave?: boolean; isRearm?: boolean; done: Promise<void>} | undefined;
 
-  /**
-   * Every wanted day is armed again each time: after a force-stop Android
-   * still lists alarms that are gone, so its list proves nothing.
-   */
-  async function matchPhone(cancelStoredFirst: boolean): Promise<void> {
+  async function run(): Promise<void> {
+    const {isSave = false, isRearm} = waiting ?? {};
+    waiting = undefined;
+    if (isRearm || status.getState().hasFailed) sent.clear();
     let hasFailed = false;
-    async function attempt(call: () => Promise<unknown>): Promise<void> {
-      await call().catch(() => (hasFailed = true));
-    }
-
-    await attempt(permission.check);
-    // The phone may hold a plan that a later release made.
-    if (calendar.isUnreadable()) return;
-    const stored = calendar.getState();
-    const held = new Set(stored.notificationIds);
-    const cancel = (id: string): Promise<void> =>
-      attempt(() => notifier.cancel([id]).then(() => held.delete(id)));
-
-    if (cancelStoredFirst) {
-      for (const id of stored.notificationIds) await cancel(id);
-    }
-    const wanted = remindersFor(stored);
-    for (const {remindOn, ...collection} of wanted) {
-      const {title, body} = reminderText(intl(), collection);
-      await attempt(async () => {
-        const id = await notifier.schedule(remindOn, stored.time, body, {
-          title,
-        });
-        if (id) held.add(id);
-      });
-    }
-    for (const weekday of WEEKDAYS) {
-      if (!wanted.some(({remindOn}) => remindOn === weekday)) {
-        await cancel(reminderId(weekday));
-      }
-    }
-
-    const notificationIds = [...held].sort();
-    if (notificationIds.join() !== stored.notificationIds.join()) {
-      calendar.actions.setNotificationIds(notificationIds);
-    }
-    status.setState({syncedAt: new Date(), hasFailed});
+    await syncReminders(dependencies, permission, {
+      sent,
+      isSave,
+      onFailure() {
+        hasFailed = true;
+        status.setState({hasFailed, isAsking: false});
+      },
+    });
+    status.setState({hasFailed, syncedAt: new Date()});
   }
 
-  async function sync(): Promise<void> {
-    await enqueue(() => matchPhone(false));
+  function request(needs: {isSave?: true; isRearm?: true} = {}): Promise<void> {
+    waiting = {...(waiting ?? {done: enqueue(run)}), ...needs};
+    return waiting.done;
   }
 
-  // The prompt stays outside the queue, which it would otherwise hold for as long as it is open.
-  // If asking fails, the banner that follows says that permission is missing.
-  const ask = (): Promise<void> => permission.ask().catch(() => undefined);
-
-  async function askPermission(): Promise<void> {
-    await ask();
-    await sync();
+  /** The prompt stays outside the queue, which it would otherwise hold. */
+  async function askThenSync(mayPrompt: boolean): Promise<void> {
+    if (mayPrompt && hasReminders(calendar.getState())) {
+      status.setState({isAsking: true});
+      await permission.ask();
+    }
+    await request({isSave: true});
+    status.setState({isAsking: false});
   }
 
   return {
     status,
-    sync,
-    askPermission,
+    sync: () => request(),
+    rearm: () => request({isRearm: true}),
 
-    async save(plan) {
+    save(plan) {
       if (!calendar.actions.savePlan(plan)) return false;
       draft.actions.discard();
-      if (remindersFor(plan).length > 0) await ask();
-      await enqueue(() => matchPhone(true));
+      void askThenSync(true);
       return true;
     },
 
-    async sendTest() {
-      await askPermission();
-      const {formatMessage: t} = intl();
-      const next = nextReminder(calendar.getState(), new Date());
-      const body = next
-        ? t(phrases.testExample, {body: reminderText(intl(), next).body})
-        : t(m.testBody);
-      const isShown = await enqueue(() =>
-        notifier.present(t(m.testTitle), body, {kind: 'reminder', key: 'test'}),
-      ).catch(() => false);
-      return isShown === true;
+    change(change) {
+      const before = calendar.getState();
+      if (!calendar.actions.savePlan(change(before))) return false;
+      if (draft.getState().plan)
+        draft.actions.edit(calendar.getState(), change);
+      void askThenSync(!before.enabled);
+      return true;
     },
+
+    async clear() {
+      // Not in the queue, where a call of the deleted data may be hanging. The sync is a second way to cancel.
+      void request();
+      await notifier.cancelAll().finally(() => request({isRearm: true}));
+    },
+
+    async askPermission() {
+      await permission.ask();
+      await request();
+    },
+
+    sendTest: () =>
+      enqueue(async () => {
+        await permission.check();
+        const {title, body} = testReminderText(intl());
+        return notifier.present(title, body, {kind: 'reminder', key: 'test'});
+      }).catch(() => false),
   };
 }

@@ -2,6 +2,7 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand';
 
+import type {Reminders} from '../notifications/reminders';
 import type {Services} from '../services';
 import {createClock, type Clock} from './clock';
 import {createLanguage, type LanguageStore} from './language';
@@ -25,16 +26,24 @@ export type Runtime = {
 };
 
 export function createRuntime(services: Services): Runtime {
-  const {environment, notifier, photos} = services;
+  const {environment, photos} = services;
   const clock = createClock();
   const language = createLanguage(environment);
   const toast = createToast();
   const tapGuard = createTapGuard();
   const queue = new Mutex();
-  const open = (): UserData => openUserData(services, queue, language, toast);
+  const open = (): UserData =>
+    openUserData(services, queue, language, toast, repair);
   const current = createStore(() => ({userData: open(), deletions: 0}));
-  const syncReminders = (): void =>
-    void current.getState().userData.reminders.sync();
+  const reminders = (): Reminders => current.getState().userData.reminders;
+  const syncReminders = (): void => void reminders().sync();
+
+  /** A late answer may have undone a newer plan, or brought back what was deleted. */
+  function repair(wasDeleted: boolean): void {
+    void (wasDeleted ? reminders().clear() : reminders().rearm()).catch(
+      () => undefined,
+    );
+  }
 
   function setActive(isActive: boolean): void {
     if (isActive) {
@@ -72,8 +81,7 @@ export function createRuntime(services: Services): Runtime {
       userData.files.deleteAll();
       userData.queryClient.clear();
       current.setState({userData: open(), deletions: deletions + 1});
-      const cancelling = queue.runExclusive(notifier.cancelAll);
-      syncReminders();
+      const cancelling = reminders().clear();
       photos.keepOnly(null);
       await Promise.all([cancelling, photos.clearImageCaches()]);
     },

@@ -4,6 +4,7 @@ import type {Mutex} from 'async-mutex';
 import {common} from '../i18n/common';
 import type {CivicAlert} from '../lib/feed/records';
 import {notifyAlerts} from '../notifications/alerts';
+import {withDeadlines} from '../notifications/deadlines';
 import type {Dependencies} from '../notifications/dependencies';
 import {createPermission, type Permission} from '../notifications/permission';
 import {createReminders, type Reminders} from '../notifications/reminders';
@@ -28,17 +29,19 @@ export function openUserData(
   queue: Mutex,
   language: LanguageStore,
   toast: ToastStore,
+  onLateAnswer: (wasDeleted: boolean) => void,
 ): UserData {
   const files = storage.open();
   const stores = openStores(files.records, failure =>
     toast.show(common[failure]),
   );
   const dependencies: Dependencies = {
-    notifier,
+    notifier: withDeadlines(notifier, files.isDeleted, () =>
+      onLateAnswer(files.isDeleted()),
+    ),
     stores,
     intl: () => language.getState().intl,
-    enqueue: task =>
-      queue.runExclusive(() => (files.isDeleted() ? undefined : task())),
+    enqueue: task => queue.runExclusive(task),
   };
   const permission = createPermission(dependencies);
   return {

@@ -10,9 +10,20 @@ export const openCalendar = defineStore({
     ...planSchema.entries,
     notificationIds: v.array(v.string()),
   }),
-  initial: {entries: [], enabled: true, time: '20:00', notificationIds: []},
-  actions: ({replace, note}) => ({
-    savePlan: (plan: WastePlan) => replace(plan),
-    setNotificationIds: (notificationIds: string[]) => note({notificationIds}),
+  migrations: [calendar => ({...calendar, leaflet: 'unknown'})],
+  initial: {
+    entries: [],
+    leaflet: 'unknown',
+    enabled: true,
+    time: '20:00',
+    notificationIds: [],
+  },
+  actions: ({get, replace, note}) => ({
+    savePlan: (plan: Partial<WastePlan>) => replace(plan),
+    setNotificationIds(ids: Set<string>) {
+      const notificationIds = [...ids].sort();
+      if (notificationIds.join() !== get().notificationIds.join())
+        note({notificationIds});
+    },
   }),
 });

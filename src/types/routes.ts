@@ -3,7 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {FavouriteTarget} from './favourites';
 import type {Point} from './feed';
-import type {Weekday} from './waste';
+import type {WasteEntry, Weekday} from './waste';
 
 /** Where the map should open: on one of its places, or on a content item's spot. */
 export type MapTarget = {placeId?: string; spot?: Point & {name: string}};
@@ -14,7 +14,7 @@ export type TownAnswer = {chosenTownId?: string | null};
 export type TabRoutes = {
   Home: {alertId: string} | undefined;
   Map: MapTarget | undefined;
-  Waste: undefined;
+  Waste: {reminderKey: string} | undefined;
   Contacts: TownAnswer | undefined;
   More: undefined;
 };
@@ -22,6 +22,10 @@ export type TabRoutes = {
 export type StackRoutes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  WasteEditor: {weekday: Weekday} | undefined;
+  WasteRhythms: undefined;
+  WasteRhythm: {entry: WasteEntry};
+  WasteLeaflet: undefined;
   OtherWaste: {weekday: Weekday};
   ReminderHelp: undefined;
   ContentList: TownAnswer | undefined;

@@ -1,7 +1,7 @@
 import {install} from './app';
 import {IS_ANDROID} from './phone/alarms';
 import {settle} from './phone/process';
-import {planOf} from './plans';
+import {fortnightly, planOf} from './plans';
 
 describe('the weekly trigger that reaches the native module', () => {
   test.each([
@@ -15,6 +15,7 @@ describe('the weekly trigger that reaches the native module', () => {
   ] as const)('numbers our weekday %i as %i', async (ours, weekday) => {
     const {phone, app} = await install();
     phone.access.allow();
+    await app.open();
     await app.runtime.services.notifier.schedule(ours, '19:05', 'Body', {
       title: 'Title',
     });
@@ -62,6 +63,32 @@ describe('the weekly trigger that reaches the native module', () => {
   );
 });
 
+test('a dated trigger reaches the native module as an instant, under an id made from its date', async () => {
+  const {phone, app} = await install();
+  await app.save(planOf({fri: [['residual', fortnightly('2027-01-15')]]}));
+  expect(phone.alarms.listed.get('reminder-2027-01-14')).toEqual({
+    identifier: 'reminder-2027-01-14',
+    content: {
+      title: 'Friday collection',
+      body: 'Tomorrow: Residual',
+      sound: true,
+    },
+    trigger: {
+      type: 'date',
+      channelId: 'reminder',
+      timestamp: Date.parse('2027-01-14T20:00+01:00'),
+    },
+  });
+});
+
+test('without permission, `schedule` returns nothing', async () => {
+  const {phone, app} = await install();
+  expect(
+    await app.runtime.services.notifier.schedule(1, '20:00', 'Body'),
+  ).toBeUndefined();
+  expect(phone.alarms.listed.size).toBe(0);
+});
+
 test('a reminder is shown while the app is in the foreground', async () => {
   const {phone, app} = await install();
   await app.save(planOf({thu: ['glass']}));
@@ -71,6 +98,7 @@ test('a reminder is shown while the app is in the foreground', async () => {
 
 test("the test reminder is shown at once, on the reminders' channel", async () => {
   const {phone, app} = await install();
+  phone.access.allow();
   expect(await app.userData.reminders.sendTest()).toBe(true);
   await settle();
   expect([...phone.tray.values()]).toMatchObject([
@@ -83,8 +111,7 @@ test("the test reminder is shown at once, on the reminders' channel", async () =
 });
 
 test('the test reminder says so when the phone would hide it', async () => {
-  const {phone, app} = await install();
-  phone.access.answer = 'deny';
+  const {app} = await install();
   expect(await app.userData.reminders.sendTest()).toBe(false);
 });
 

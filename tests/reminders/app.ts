@@ -46,8 +46,9 @@ export class App {
   }
 
   get plan(): WastePlan {
-    const {entries, enabled, time} = this.userData.stores.calendar.getState();
-    return {entries, enabled, time};
+    const {notificationIds: _, ...plan} =
+      this.userData.stores.calendar.getState();
+    return plan;
   }
 
   get accessProblem() {
@@ -98,9 +99,9 @@ export class App {
     if (this.phone.process.isAlive) this.setActive(false);
   }
 
-  /** Does not wait on the save itself, which never ends if the app dies. */
+  /** Waits until the app has done all that it can. */
   async save(plan: WastePlan): Promise<void> {
-    void this.userData.reminders.save(plan);
+    this.userData.reminders.save(plan);
     await settle();
   }
 
@@ -113,8 +114,17 @@ export class App {
     await this.save(second);
   }
 
+  /** Lets the app's own timers run. */
+  async wait(seconds: number): Promise<void> {
+    for (let second = 0; second < seconds; second++) {
+      await settle();
+      jest.advanceTimersByTime(1000);
+    }
+    await settle();
+  }
+
   async erase(): Promise<void> {
-    void this.runtime.deleteAllData();
+    this.runtime.deleteAllData().catch(() => {});
     await settle();
   }
 }

@@ -2,12 +2,17 @@ import type {WastePlan} from '../../src/types/waste';
 import {expectedDeliveries} from './oracle';
 import type {Phone} from './phone/phone';
 
-const WEEK = 7 * 86_400_000;
+export const WEEK = 7 * 86_400_000;
 
-/** Lets a week pass, in which exactly the reminders of `plan` must arrive. */
-export async function expectWeekOf(plan: WastePlan, phone: Phone) {
+/** Lets some weeks pass, in which exactly the reminders of the `printed` plan must arrive. */
+export async function expectWeekOf(
+  printed: WastePlan,
+  phone: Phone,
+  weeks = 1,
+) {
   const from = Date.now();
-  expect(await phone.runUntil(from + WEEK)).toEqual(
-    expectedDeliveries(plan, phone, from, from + WEEK),
+  const to = from + weeks * WEEK;
+  expect(await phone.runUntil(to)).toEqual(
+    expectedDeliveries(printed, phone, from, to),
   );
 }

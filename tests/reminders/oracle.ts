@@ -45,7 +45,19 @@ function localTime(instant: number, timeZone: string): string {
   return clocks[timeZone].format(instant).replace(' ', 'T');
 }
 
-/** Every reminder after `from` and up to `to`. */
+function isPrintedOn({weekday, rhythm}, day: number): boolean {
+  const date = new Date(day);
+  if ((date.getUTCDay() || 7) !== weekday) return false;
+  if (!rhythm) return true;
+  if (rhythm.anchor)
+    return (day - Date.parse(rhythm.anchor)) % (14 * DAY) === 0;
+  let nth = 0;
+  while (new Date(day - nth * 7 * DAY).getUTCMonth() === date.getUTCMonth())
+    nth++;
+  return rhythm.weeks.includes(nth);
+}
+
+/** Every reminder after `from` and up to `to`, for a plan whose days are those that its leaflet prints. */
 export function expectedDeliveries(
   plan: WastePlan,
   {zone, language}: {zone: string; language: keyof typeof WORDS},
@@ -61,10 +73,10 @@ export function expectedDeliveries(
     const at = `${new Date(eve).toISOString().slice(0, 10)}T${plan.time}`;
     if (at > end) return deliveries;
     const collectionDay = new Date(eve + DAY).getUTCDay() || 7;
+    const printedDay = plan.leaflet === 'evenings' ? eve : eve + DAY;
+    const due = plan.entries.filter(entry => isPrintedOn(entry, printedDay));
     const names = Object.entries(words.types).flatMap(([type, name]) =>
-      plan.entries
-        .filter(e => e.weekday === collectionDay && e.wasteType === type)
-        .map(e => e.customLabel ?? name),
+      due.filter(e => e.wasteType === type).map(e => e.customLabel ?? name),
     );
     if (at <= start || names.length === 0) continue;
     deliveries.push({

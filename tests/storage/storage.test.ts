@@ -4,6 +4,7 @@ import {readRecord, writeRecord} from '../../src/stores/record';
 import {openStores} from '../../src/stores';
 import {createStorage} from '../../src/services/storage';
 import release1 from '../fixtures/storage-1.json';
+import release2 from '../fixtures/storage-2.json';
 import {planOf} from '../reminders/plans';
 import {createMMKV, disk} from './disk';
 
@@ -189,14 +190,41 @@ describe('a full disk', () => {
 });
 
 // Residents hold this data. Never edit a released fixture: add the next one, and keep opening them all.
-describe('the records of release 1', () => {
-  test.each(Object.keys(release1))('%s opens whole', key => {
-    coldStart();
-    for (const [name, record] of Object.entries(release1)) {
-      storedRecords().set(name, JSON.stringify(record));
-    }
-    const store = coldStart().stores[key === 'prompts' ? 'history' : key];
-    expect(store.isUnreadable()).toBe(false);
-    expect(store.getState()).toEqual(release1[key].data);
-  });
+function openFixture(fixture: object) {
+  coldStart();
+  for (const [key, record] of Object.entries(fixture)) {
+    storedRecords().set(key, JSON.stringify(record));
+  }
+  const {history, ...stores} = coldStart().stores;
+  return {...stores, prompts: history};
+}
+
+test.each(Object.keys(release1))('format 1: %s opens whole', key => {
+  const {data} = release1[key];
+  const migrated = {
+    calendar: {...data, leaflet: 'unknown'},
+    draft: {plan: {...data.plan, leaflet: 'unknown'}},
+  };
+  const store = openFixture(release1)[key];
+  expect(store.isUnreadable()).toBe(false);
+  expect(store.getState()).toEqual(migrated[key] ?? data);
+});
+
+test('format 1: having no unsaved edits is still none', () => {
+  const {draft} = openFixture({draft: {version: 1, data: {plan: null}}});
+  expect([draft.isUnreadable(), draft.getState()]).toEqual([
+    false,
+    {plan: null},
+  ]);
+});
+
+test('format 2 is every record, as this release reads and writes it', () => {
+  const stores = openFixture(release2);
+  storedRecords().clear();
+  for (const store of Object.values(stores)) store.startAfresh();
+  expect(
+    Object.fromEntries(
+      [...storedRecords()].map(([key, text]) => [key, JSON.parse(text)]),
+    ),
+  ).toEqual(release2);
 });

@@ -1,74 +1,65 @@
 import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarWeeks} from 'date-fns/differenceInCalendarWeeks';
 
-import {
-  WEEKDAYS,
-  type WasteEntry,
-  type WastePlan,
-  type Weekday,
-} from '../../types/waste';
-import {atTime} from '../time';
+import type {Leaflet, WasteEntry, WastePlan} from '../../types/waste';
+import {noonOf} from '../time';
 import {entriesOn} from './entries';
-import {dayBefore, nextWeekly, weekdayOf} from './week';
+import {printedDate} from './leaflet';
+import {shiftWeekday, weekdayOf} from './week';
 
-export type Collection = {weekday: Weekday; entries: WasteEntry[]};
-export type Reminder = Collection & {remindOn: Weekday};
+export type Collection = {date: Date; entries: WasteEntry[]};
 
-const NOON = 12;
+type Week = Pick<WastePlan, 'entries' | 'leaflet'>;
 
-function collectionOn(
-  entries: WasteEntry[],
+function isInRhythm(
+  {rhythm}: WasteEntry,
+  leaflet: Leaflet,
   date: Date,
-): Collection | undefined {
-  const weekday = weekdayOf(date);
-  const due = entriesOn(entries, weekday);
-  return due.length > 0 ? {weekday, entries: due} : undefined;
-}
-
-/** Today's collection, until noon. */
-export function collectionToday(
-  entries: WasteEntry[],
-  now: Date,
-): Collection | undefined {
-  return now.getHours() < NOON ? collectionOn(entries, now) : undefined;
-}
-
-/** The first collection after today. */
-export function nextCollection(
-  entries: WasteEntry[],
-  now: Date,
-): (Collection & {isTomorrow: boolean}) | undefined {
-  for (let ahead = 1; ahead <= 7; ahead++) {
-    const collection = collectionOn(entries, addDays(now, ahead));
-    if (collection) return {...collection, isTomorrow: ahead === 1};
+): boolean {
+  if (!rhythm) return true;
+  if (rhythm.type === 'fortnightly') {
+    return (
+      Math.abs(differenceInCalendarWeeks(date, noonOf(rhythm.anchor))) % 2 !== 1
+    );
   }
-  return undefined;
+  // The morning after the first Thursday is not always the first Friday.
+  const week = Math.ceil(printedDate(date, leaflet).getDate() / 7);
+  return rhythm.weeks.some(chosen => chosen === week);
 }
 
-/** Tomorrow's collection, once its reminder time has come. */
-export function dueTonight(plan: WastePlan, now: Date): Collection | undefined {
-  return plan.enabled && now >= atTime(now, plan.time)
-    ? collectionOn(plan.entries, addDays(now, 1))
-    : undefined;
+/** What is collected on `date`. The card, the preview and the notifications all ask here. */
+export function dueOn({entries, leaflet}: Week, date: Date): WasteEntry[] {
+  return entriesOn(entries, weekdayOf(date)).filter(entry =>
+    isInRhythm(entry, leaflet, date),
+  );
 }
 
-/** The weekly reminders that the phone should hold. */
-export function remindersFor(plan: WastePlan): Reminder[] {
-  if (!plan.enabled) return [];
-  return WEEKDAYS.map(weekday => ({
-    weekday,
-    remindOn: dayBefore(weekday),
-    entries: entriesOn(plan.entries, weekday),
-  })).filter(reminder => reminder.entries.length > 0);
+/** The first `count` collections after `day`. Every rhythm recurs, so only an empty week has fewer. */
+export function collectionsAfter(
+  week: Week,
+  day: Date,
+  count: number,
+): Collection[] {
+  const weekdays = new Set(week.entries.map(({weekday}) => weekday));
+  const start = weekdayOf(day);
+  const found: Collection[] = [];
+  for (let ahead = 1; weekdays.size > 0 && found.length < count; ahead++) {
+    if (!weekdays.has(shiftWeekday(start, ahead))) continue;
+    const date = addDays(day, ahead);
+    const entries = dueOn(week, date);
+    if (entries.length > 0) found.push({date, entries});
+  }
+  return found;
 }
 
-export function nextReminder(
-  plan: WastePlan,
+/** The next dates of one bin, as the leaflet prints them. */
+export function nextPrintedDates(
+  entry: WasteEntry,
+  leaflet: Leaflet,
   now: Date,
-): (Reminder & {at: Date}) | undefined {
-  return remindersFor(plan)
-    .map(reminder => ({
-      ...reminder,
-      at: nextWeekly(reminder.remindOn, plan.time, now),
-    }))
-    .sort((a, b) => a.at.getTime() - b.at.getTime())[0];
+  count: number,
+): Date[] {
+  return collectionsAfter({entries: [entry], leaflet}, now, count).map(
+    ({date}) => printedDate(date, leaflet),
+  );
 }

@@ -21,15 +21,16 @@ export function hasEntry(
   return entries.some(entry => entry.id === id);
 }
 
+export function newEntry(weekday: Weekday, kind: WasteKind): WasteEntry {
+  return {...kind, id: entryId(weekday, kind), weekday};
+}
+
 export function toggleEntry(
   entries: WasteEntry[],
-  weekday: Weekday,
-  kind: WasteKind,
+  entry: WasteEntry,
 ): WasteEntry[] {
-  const id = entryId(weekday, kind);
-  return hasEntry(entries, weekday, kind)
-    ? entries.filter(entry => entry.id !== id)
-    : [...entries, {...kind, id, weekday}];
+  const others = entries.filter(({id}) => id !== entry.id);
+  return others.length < entries.length ? others : [...entries, entry];
 }
 
 /** A day's entries in the order of the types, whatever order they were tapped in. */
@@ -37,17 +38,18 @@ export function entriesOn(
   entries: WasteEntry[],
   weekday: Weekday,
 ): WasteEntry[] {
-  return WASTE_TYPES.flatMap(wasteType =>
-    entries.filter(
-      entry => entry.weekday === weekday && entry.wasteType === wasteType,
-    ),
+  const ofDay = entries.filter(entry => entry.weekday === weekday);
+  return WASTE_TYPES.flatMap(type =>
+    ofDay.filter(entry => entry.wasteType === type),
   );
 }
 
 /** Equal for two lists that hold the same entries in any order. */
 export function entriesKey(entries: WasteEntry[]): string {
   return entries
-    .map(entry => `${entry.id}\t${entry.customLabel ?? ''}`)
+    .map(({id, customLabel, rhythm}) =>
+      JSON.stringify([id, customLabel, rhythm]),
+    )
     .sort()
     .join('\n');
 }
@@ -55,6 +57,7 @@ export function entriesKey(entries: WasteEntry[]): string {
 export function samePlan(a: WastePlan, b: WastePlan): boolean {
   return (
     a.enabled === b.enabled &&
+    a.leaflet === b.leaflet &&
     a.time === b.time &&
     entriesKey(a.entries) === entriesKey(b.entries)
   );

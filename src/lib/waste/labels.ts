@@ -12,7 +12,14 @@ import {hasEntry} from './entries';
 
 export const MAX_LABEL_LENGTH = 20;
 
+/** Not a space, a control, a lone accent, or a filler that draws nothing. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 export type LabelProblem = 'empty' | 'tooLong' | 'duplicate';
+
+export function labelLength(typed: string): number {
+  return countGraphemes(tidyLine(typed));
+}
 
 /**
  * What to add for a label typed under "Other". The name of a built-in type
@@ -25,8 +32,8 @@ export function readLabel(
   nameOf: (wasteType: WasteType) => string,
 ): WasteKind | LabelProblem {
   const label = tidyLine(typed);
-  if (label === '') return 'empty';
-  if (countGraphemes(label) > MAX_LABEL_LENGTH) return 'tooLong';
+  if (!VISIBLE.test(label)) return 'empty';
+  if (labelLength(label) > MAX_LABEL_LENGTH) return 'tooLong';
   const builtIn = WASTE_TYPES.find(
     type =>
       type !== 'other' && nameOf(type).toLowerCase() === label.toLowerCase(),

@@ -8,8 +8,8 @@ export function weekdayOf(date: Date): Weekday {
   return getISODay(date) as Weekday;
 }
 
-export function dayBefore(weekday: Weekday): Weekday {
-  return (weekday === 1 ? 7 : weekday - 1) as Weekday;
+export function shiftWeekday(weekday: Weekday, days: number): Weekday {
+  return (((weekday + 6 + (days % 7)) % 7) + 1) as Weekday;
 }
 
 /** Both phones, and so expo-notifications, count Sunday as 1. */

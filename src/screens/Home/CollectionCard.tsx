@@ -1,98 +1,77 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
-import {Icon, icons} from '../../components/Icon';
+import {Icon} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {ReminderWarning} from '../../components/ReminderWarning';
 import {Tappable} from '../../components/Tappable';
+import {cardStyle, TonightCard} from '../../components/TonightCard';
 import {useHasUnsavedEdits} from '../../hooks/useDraft';
 import {useNow} from '../../hooks/useRuntime';
 import {useCalendar, useUnreadable} from '../../hooks/useStores';
-import {wasteLine, wasteMessages} from '../../i18n/waste';
-import {binColors, colors, spacing} from '../../lib/theme';
-import {collectionToday, nextCollection} from '../../lib/waste/collections';
+import {wasteMessages} from '../../i18n/waste';
+import {colors} from '../../lib/theme';
+import {outlookAt} from '../../lib/waste/tonight';
 
 const m = defineMessages({
-  heading: {id: 'collectionCard.heading', defaultMessage: 'Waste collection'},
   setUp: {id: 'collectionCard.setUp', defaultMessage: 'Set up your calendar'},
+  open: {id: 'collectionCard.open', defaultMessage: 'Waste calendar'},
+  question: {
+    id: 'collectionCard.question',
+    defaultMessage:
+      'Tap here to answer one question, so that the evenings are right.',
+  },
 });
 
 export function CollectionCard(): ReactElement {
-  const intl = useIntl();
-  const {formatMessage: t} = intl;
+  const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
-  const {entries, enabled} = useCalendar();
+  const calendar = useCalendar();
   const isUnsaved = useHasUnsavedEdits();
-  const now = useNow();
-  const today = collectionToday(entries, now);
-  const next = nextCollection(entries, now);
+  const outlook = outlookAt(calendar, useNow());
   if (useUnreadable('calendar')) return <ReminderWarning />;
 
+  const unsaved = isUnsaved && (
+    <Banner icon="edit" text={t(wasteMessages.unsaved)} />
+  );
   return (
     <View style={layout.stack}>
-      <Tappable
-        style={[layout.card, styles.card]}
-        onPress={() => navigation.navigate('Tabs', {screen: 'Waste'})}>
-        <View style={layout.row}>
-          <AppText color={colors.paleBlue} style={layout.fill}>
-            {t(m.heading)}
-          </AppText>
-          <Icon name="chevron-right" color={colors.surface} />
-        </View>
-        {today && (
-          <AppText variant="strong" color={colors.surface}>
-            {wasteLine(intl, 'today', today.entries)}
-          </AppText>
-        )}
-        <AppText variant="title" role="none" color={colors.surface}>
-          {next
-            ? wasteLine(
-                intl,
-                next.isTomorrow ? 'tomorrow' : next.weekday,
-                next.entries,
-              )
-            : t(m.setUp)}
-        </AppText>
-        {next && (
-          <View style={layout.wrap}>
-            {next.entries.map(({id, wasteType}) => (
-              <View
-                key={id}
-                style={[
-                  styles.bin,
-                  {backgroundColor: binColors[wasteType].fill},
-                ]}>
-                <Icon
-                  name={icons[wasteType]}
-                  color={binColors[wasteType].ink}
-                />
-              </View>
-            ))}
+      <Tappable onPress={() => navigation.navigate('Tabs', {screen: 'Waste'})}>
+        {outlook ? (
+          <TonightCard outlook={outlook}>
+            {calendar.leaflet === 'unknown' && (
+              <Banner tone="info" icon="help-outline" text={t(m.question)} />
+            )}
+            {!calendar.enabled && (
+              <Banner
+                icon="notifications-off"
+                text={t(wasteMessages.switchedOff)}
+              />
+            )}
+            {unsaved}
+          </TonightCard>
+        ) : (
+          <View style={cardStyle}>
+            <AppText color={colors.paleBlue}>{t(m.open)}</AppText>
+            <View style={layout.row}>
+              <AppText
+                variant="title"
+                role="none"
+                color={colors.surface}
+                style={layout.fill}>
+                {t(m.setUp)}
+              </AppText>
+              <Icon name="chevron-right" color={colors.surface} />
+            </View>
+            {unsaved}
           </View>
         )}
-        {next && !enabled && (
-          <Banner
-            icon="notifications-off"
-            text={t(wasteMessages.switchedOff)}
-          />
-        )}
-        {isUnsaved && <Banner icon="edit" text={t(wasteMessages.unsaved)} />}
       </Tappable>
       <ReminderWarning />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {backgroundColor: colors.navy, borderColor: colors.navy},
-  bin: {
-    padding: spacing.s,
-    borderRadius: 24,
-    borderWidth: 1.5,
-    borderColor: colors.surface,
-  },
-});

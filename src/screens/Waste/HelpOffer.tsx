@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
@@ -23,16 +23,18 @@ const m = defineMessages({
   later: {id: 'helpOffer.later', defaultMessage: 'Not now'},
 });
 
-/** Offered once, when reminders first work, on a phone that pauses unused apps. */
+/** Offered once on a phone that pauses unused apps, when reminders work and no question is open. */
 export function HelpOffer(): ReactElement | null {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
   const {isHelpOffered} = useHistory();
   const {markHelpOffered: close} = useHistoryActions();
-  const isScheduled = useCalendar().notificationIds.length > 0;
+  const {notificationIds, leaflet} = useCalendar();
+  const isFocused = useIsFocused();
   const problem = useReminderProblem();
   const isAtRisk = useServices().device.helpTopics.includes('unusedApps');
-  if (!isAtRisk || isHelpOffered || !isScheduled || problem) return null;
+  if (!isAtRisk || isHelpOffered || !isFocused || problem) return null;
+  if (notificationIds.length === 0 || leaflet === 'unknown') return null;
 
   function show(): void {
     close();

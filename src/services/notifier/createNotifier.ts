@@ -6,10 +6,10 @@ import {
   type NotificationKind,
   type NotificationStatus,
 } from '../../lib/notificationAccess';
+import {notificationId, readId, weeklyId} from '../../lib/notificationIds';
 import {parseTime} from '../../lib/time';
 import {sundayFirst} from '../../lib/waste/week';
-import {notificationId, readId, reminderId} from './ids';
-import type {Notifier} from './types';
+import type {Notifier, Statuses} from './types';
 
 // Without a handler, a notification that arrives in the foreground is dropped.
 Notifications.setNotificationHandler({
@@ -24,14 +24,9 @@ Notifications.setNotificationHandler({
 const HAS_CHANNELS = Platform.OS === 'android';
 
 /** A channel's id is its kind. */
-async function status(kind: NotificationKind): Promise<NotificationStatus> {
-  const permission = await Notifications.getPermissionsAsync();
-  // `granted` stays true on Android 13+ when only the app's switch is off, and no prompt mends that.
-  if (permission.status !== 'granted') {
-    return permission.canAskAgain && !permission.granted
-      ? 'askable'
-      : 'blocked';
-  }
+async function channelStatus(
+  kind: NotificationKind,
+): Promise<NotificationStatus> {
   const channel = HAS_CHANNELS
     ? await Notifications.getNotificationChannelAsync(kind)
     : null;
@@ -40,7 +35,25 @@ async function status(kind: NotificationKind): Promise<NotificationStatus> {
     : 'allowed';
 }
 
+async function readStatuses(): Promise<Statuses> {
+  const {status, granted, canAskAgain} =
+    await Notifications.getPermissionsAsync();
+  if (status === 'granted') {
+    return {
+      reminder: await channelStatus('reminder'),
+      alert: await channelStatus('alert'),
+    };
+  }
+  // `granted` stays true on Android 13+ when only the app's switch is off, and no prompt mends that.
+  const refusal = canAskAgain && !granted ? 'askable' : 'blocked';
+  return {reminder: refusal, alert: refusal};
+}
+
 export function createNotifier(): Notifier {
+  // The library never checks permission, and one look serves a whole run of requests.
+  let latest: Statuses | undefined;
+  const status = async (): Promise<Statuses> => (latest = await readStatuses());
+
   return {
     status,
 
@@ -61,19 +74,28 @@ export function createNotifier(): Notifier {
       });
     },
 
-    async schedule(weekday, time, body, options) {
-      const {hour, minute} = parseTime(time);
+    async scheduledIds() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests
+        .map(({identifier}) => identifier)
+        .filter(id => readId(id).kind === 'reminder');
+    },
+
+    async schedule(weekday, time, body, {id, title, date} = {}) {
+      const {DATE, WEEKLY} = Notifications.SchedulableTriggerInputTypes;
+      const weekly = {
+        type: WEEKLY,
+        weekday: sundayFirst(weekday),
+        ...parseTime(time),
+      } as const;
       // A blocked channel is scheduled all the same, so unblocking it is enough.
-      if (!isGranted(await status('reminder'))) return undefined;
+      if (!isGranted((latest ?? (await status())).reminder)) return undefined;
       return Notifications.scheduleNotificationAsync({
-        identifier: reminderId(weekday),
-        content: {title: options?.title, body, sound: true},
+        identifier: id ?? weeklyId(weekday),
+        content: {title, body, sound: true},
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
           channelId: 'reminder',
-          weekday: sundayFirst(weekday),
-          hour,
-          minute,
+          ...(date ? {type: DATE, date} : weekly),
         },
       });
     },
@@ -91,12 +113,12 @@ export function createNotifier(): Notifier {
       ]);
     },
 
-    async present(title, body, {kind, key} = {kind: 'alert', key: title}) {
-      if ((await status(kind)) !== 'allowed') return false;
+    async present(title, body, name = {kind: 'alert', key: title}) {
+      if ((latest ?? (await status()))[name.kind] !== 'allowed') return false;
       await Notifications.scheduleNotificationAsync({
-        identifier: notificationId(kind, key),
+        identifier: notificationId(name),
         content: {title, body, sound: true},
-        trigger: {channelId: kind},
+        trigger: {channelId: name.kind},
       });
       return true;
     },

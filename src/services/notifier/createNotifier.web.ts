@@ -1,7 +1,13 @@
 import type {NotificationStatus} from '../../lib/notificationAccess';
+import {
+  notificationId,
+  readId,
+  weeklyId,
+  type NotificationName,
+} from '../../lib/notificationIds';
+import {DAY} from '../../lib/time';
 import {nextWeekly} from '../../lib/waste/week';
-import {notificationId, readId, reminderId} from './ids';
-import type {NotificationName, Notifier} from './types';
+import type {Notifier} from './types';
 
 const STATUSES = {
   granted: 'allowed',
@@ -41,25 +47,35 @@ export function createNotifier(): Notifier {
 
   return {
     nameChannels: () => Promise.resolve(),
-    status: async () => status(),
+    status: async () => ({reminder: status(), alert: status()}),
+    scheduledIds: async () => [...timers.keys()],
 
     async requestPermission() {
       if (status() === 'askable') await Notification.requestPermission();
     },
 
-    async schedule(weekday, time, body, options) {
+    async schedule(
+      weekday,
+      time,
+      body,
+      {id = weeklyId(weekday), title = body, date} = {},
+    ) {
       if (status() !== 'allowed') return undefined;
-      const id = reminderId(weekday);
-      function arm(after: number): void {
-        const due = nextWeekly(weekday, time, new Date(after)).getTime();
-        const timer = window.setTimeout(() => {
-          arm(Math.max(due, Date.now()));
-          show(id, options?.title ?? body, body);
-        }, due - Date.now());
+      function waitFor(due: Date): void {
+        // A timer of more than 24 days would fire at once.
+        const timer = window.setTimeout(
+          () => {
+            if (Date.now() < due.getTime()) return waitFor(due);
+            if (date) timers.delete(id);
+            else waitFor(nextWeekly(weekday, time, new Date()));
+            show(id, title, body);
+          },
+          Math.min(due.getTime() - Date.now(), 20 * DAY),
+        );
         timers.set(id, timer);
       }
       stop(id);
-      arm(Date.now());
+      waitFor(date ?? nextWeekly(weekday, time, new Date()));
       return id;
     },
 
@@ -70,8 +86,8 @@ export function createNotifier(): Notifier {
       shown.forEach(notification => notification.close());
     },
 
-    present: async (title, body, {kind, key} = {kind: 'alert', key: title}) =>
-      show(notificationId(kind, key), title, body),
+    present: async (title, body, name = {kind: 'alert', key: title}) =>
+      show(notificationId(name), title, body),
 
     onTap(listener) {
       listeners.add(listener);

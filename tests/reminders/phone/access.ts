@@ -1,7 +1,7 @@
 import {IS_ANDROID} from './alarms';
 
 const IMPORTANCE_NONE = 2;
-const PROMPTS_ALLOWED = IS_ANDROID ? 2 : 1;
+const ANDROID_PROMPTS = 2;
 
 export type Channel = {
   name: string;
@@ -18,6 +18,8 @@ export class Access {
   private readonly blockedChannels = new Set<string>();
   private state: 'fresh' | 'granted' | 'denied' | 'switchedOff' = 'fresh';
   private refusals = 0;
+  /** The library's own note on Android, which changes only with a prompt's result. */
+  private isNotedBlocked = false;
 
   get isGranted(): boolean {
     return this.state === 'granted';
@@ -29,18 +31,23 @@ export class Access {
     return {
       status: this.isGranted ? 'granted' : refusal,
       granted: this.isGranted || this.state === 'switchedOff',
-      canAskAgain: this.isGranted || this.refusals < PROMPTS_ALLOWED,
+      canAskAgain: IS_ANDROID
+        ? this.isGranted || !this.isNotedBlocked
+        : this.state !== 'denied',
       expires: 'never',
     };
   }
 
   request() {
-    const {granted, canAskAgain} = this.read();
-    if (!granted && canAskAgain && (!IS_ANDROID || this.channels.size > 0)) {
+    const canPrompt = IS_ANDROID
+      ? this.refusals < ANDROID_PROMPTS && this.channels.size > 0
+      : this.state === 'fresh';
+    if (!this.read().granted && canPrompt) {
       this.promptsShown++;
       if (this.answer === 'allow') this.allow();
       else this.revoke();
     }
+    this.isNotedBlocked = this.refusals >= ANDROID_PROMPTS;
     return this.read();
   }
 

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 
 export const IS_ANDROID = Platform.OS === 'android';
+const IOS_LIMIT = 64;
 
 /** As the native module receives it: `weekday` counts Sunday as 1. */
 export type Trigger = {
@@ -9,6 +10,7 @@ export type Trigger = {
   weekday?: number;
   hour?: number;
   minute?: number;
+  timestamp?: number;
 };
 
 export type Request = {
@@ -17,19 +19,22 @@ export type Request = {
   trigger: Trigger | null;
 };
 
-function nextOccurrence({trigger}: Request): number {
+/** Missing for a date that has passed. */
+function nextOccurrence({trigger}: Request): number | undefined {
   const now = new Date();
+  if (trigger.type === 'date') {
+    return trigger.timestamp > now.getTime() ? trigger.timestamp : undefined;
+  }
   for (let ahead = 0; ahead <= 7; ahead++) {
     const date = new Date(
       now.getFullYear(),
       now.getMonth(),
       now.getDate() + ahead,
-      trigger?.hour,
-      trigger?.minute,
+      trigger.hour,
+      trigger.minute,
     );
-    if (date > now && date.getDay() + 1 === trigger?.weekday) {
+    if (date > now && date.getDay() + 1 === trigger.weekday)
       return date.getTime();
-    }
   }
   throw new Error(`This trigger never fires: ${JSON.stringify(trigger)}`);
 }
@@ -38,25 +43,53 @@ function nextOccurrence({trigger}: Request): number {
 export class Alarms {
   readonly listed = new Map<string, Request>();
   readonly armed = new Map<string, number>();
-  /** The most requests that have ever shared a weekday. */
-  mostOnOneWeekday = 0;
+  /** How late an alarm that is armed now will be: on Android 14, up to an hour until exact alarms are allowed. */
+  delay = () => 0;
+  /** The evening of each listed reminder, by the clock as it was when it was added. */
+  private readonly evenings = new Map<
+    string,
+    {weekday: number; date?: string}
+  >();
+  hasEverDoubled = false;
+  mostListed = 0;
 
   add(request: Request): void {
-    this.listed.set(request.identifier, request);
+    const {identifier: id, trigger, content} = request;
+    if (!IS_ANDROID && nextOccurrence(request) === undefined) {
+      throw new Error('time interval must be greater than 0');
+    }
+    const size = this.listed.size + Number(!this.listed.has(id));
+    this.mostListed = Math.max(this.mostListed, size);
+    if (!IS_ANDROID && size > IOS_LIMIT) return;
+    this.listed.set(id, request);
+    this.evenings.delete(id);
+    if (/^(Tomorrow|Domani)/.test(content.body)) this.noteEvening(id, trigger);
     this.arm(request);
-    const sharing = [...this.listed.values()].filter(
-      ({trigger}) => trigger?.weekday === request.trigger?.weekday,
-    );
-    this.mostOnOneWeekday = Math.max(this.mostOnOneWeekday, sharing.length);
+  }
+
+  private noteEvening(id: string, {timestamp, weekday}: Trigger): void {
+    const at = timestamp && new Date(timestamp);
+    const added = at
+      ? {weekday: at.getDay() + 1, date: at.toDateString()}
+      : {weekday};
+    for (const other of this.evenings.values()) {
+      if (other.weekday !== added.weekday) continue;
+      if (!other.date || !added.date || other.date === added.date)
+        this.hasEverDoubled = true;
+    }
+    this.evenings.set(id, added);
   }
 
   remove(id: string): void {
     this.listed.delete(id);
     this.armed.delete(id);
+    this.evenings.delete(id);
   }
 
   arm(request: Request): void {
-    this.armed.set(request.identifier, nextOccurrence(request));
+    const at = nextOccurrence(request);
+    if (at === undefined) this.remove(request.identifier);
+    else this.armed.set(request.identifier, at + this.delay());
   }
 
   armAll(): void {
@@ -64,9 +97,11 @@ export class Alarms {
   }
 
   firstDueBy(limit: number): {request: Request; at: number} | undefined {
-    const [first] = [...this.armed].sort(([, a], [, b]) => a - b);
-    return first && first[1] <= limit
-      ? {request: this.listed.get(first[0])!, at: first[1]}
-      : undefined;
+    let first;
+    for (const [id, at] of this.armed) {
+      if (at <= limit && !(first?.at <= at))
+        first = {request: this.listed.get(id), at};
+    }
+    return first;
   }
 }

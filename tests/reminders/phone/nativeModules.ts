@@ -11,45 +11,63 @@ export function installPhone(now: string): Phone {
   return phone;
 }
 
-function native<Args extends unknown[]>(effect: (...args: Args) => unknown) {
-  return (...args: Args) => phone.process.call(() => effect(...args));
+function native<Args extends unknown[]>(
+  name: string,
+  effect: (...args: Args) => unknown,
+) {
+  return (...args: Args) => phone.process.call(name, () => effect(...args));
 }
 
 const MODULES = {
   NotificationScheduler: {
     scheduleNotificationAsync: native(
+      'scheduleNotificationAsync',
       (
         identifier: string,
         content: Request['content'],
         trigger: Request['trigger'],
       ) => phone.add({identifier, content, trigger}),
     ),
-    cancelScheduledNotificationAsync: native((id: string) => phone.cancel(id)),
-    cancelAllScheduledNotificationsAsync: native(() =>
-      [...phone.alarms.listed.keys()].forEach(id => phone.cancel(id)),
+    cancelScheduledNotificationAsync: native(
+      'cancelScheduledNotificationAsync',
+      (id: string) => phone.cancel(id),
     ),
-    getAllScheduledNotificationsAsync: native(() => [
-      ...phone.alarms.listed.values(),
-    ]),
+    cancelAllScheduledNotificationsAsync: native(
+      'cancelAllScheduledNotificationsAsync',
+      () => [...phone.alarms.listed.keys()].forEach(id => phone.cancel(id)),
+    ),
+    getAllScheduledNotificationsAsync: native(
+      'getAllScheduledNotificationsAsync',
+      () => [...phone.alarms.listed.values()],
+    ),
   },
   NotificationPermissionsModule: {
-    getPermissionsAsync: native(() => phone.access.read()),
-    requestPermissionsAsync: native(() => phone.access.request()),
+    getPermissionsAsync: native('getPermissionsAsync', () =>
+      phone.access.read(),
+    ),
+    requestPermissionsAsync: native('requestPermissionsAsync', () =>
+      phone.access.request(),
+    ),
   },
   NotificationChannelManager: {
-    getNotificationChannelAsync: native((id: string) =>
-      phone.access.channel(id),
+    getNotificationChannelAsync: native(
+      'getNotificationChannelAsync',
+      (id: string) => phone.access.channel(id),
     ),
-    setNotificationChannelAsync: native((id: string, channel: Channel) =>
-      phone.access.setChannel(id, channel),
+    setNotificationChannelAsync: native(
+      'setNotificationChannelAsync',
+      (id: string, channel: Channel) => phone.access.setChannel(id, channel),
     ),
   },
   NotificationPresenterModule: {
-    dismissAllNotificationsAsync: native(() => phone.tray.clear()),
+    dismissAllNotificationsAsync: native('dismissAllNotificationsAsync', () =>
+      phone.tray.clear(),
+    ),
   },
   NotificationsHandlerModule: {
     ...handlerEvents,
     handleNotificationAsync: native(
+      'handleNotificationAsync',
       (id: string, behaviour: {shouldShowBanner: boolean}) =>
         phone.hearHandler(id, behaviour),
     ),

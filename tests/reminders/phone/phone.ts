@@ -27,7 +27,10 @@ export class Phone {
   rejectsAdd: (request: Request) => boolean = () => false;
   lastTap: unknown = null;
   private isStopped = false;
-  private readonly awaitingHandler = new Map<string, Request>();
+  private readonly awaitingHandler = new Map<
+    string,
+    {request: Request; since: number}
+  >();
 
   constructor(now: string) {
     setTimeZone(this.zone);
@@ -44,7 +47,8 @@ export class Phone {
       throw new Error('Failed to schedule the notification');
     }
     if (this.ignoresChanges) return request.identifier;
-    if (request.trigger?.type === 'weekly') this.alarms.add(request);
+    if (['weekly', 'date'].includes(request.trigger?.type))
+      this.alarms.add(request);
     else this.deliver(request);
     return request.identifier;
   }
@@ -57,15 +61,16 @@ export class Phone {
     if (!this.access.shows(request.trigger?.channelId)) return;
     if (!this.process.isInForeground) return this.show(request);
     const id = request.identifier;
-    this.awaitingHandler.set(id, request);
+    this.awaitingHandler.set(id, {request, since: Date.now()});
     handlerEvents.emit('onHandleNotification', {id, notification: {request}});
   }
 
-  /** In the foreground, a notification is dropped unless the app answers. */
+  /** In the foreground, a notification is dropped unless the app answers in 3 seconds. */
   hearHandler(id: string, behaviour: {shouldShowBanner: boolean}): void {
-    const request = this.awaitingHandler.get(id);
+    const {request, since} = this.awaitingHandler.get(id) ?? {};
     this.awaitingHandler.delete(id);
-    if (request && behaviour.shouldShowBanner) this.show(request);
+    if (Date.now() - since <= 3000 && behaviour.shouldShowBanner)
+      this.show(request);
   }
 
   private show(request: Request): void {
@@ -104,7 +109,7 @@ export class Phone {
     jest.setSystemTime(new Date(time));
   }
 
-  /** Android keeps each armed instant once; iOS follows the wall clock. */
+  /** Android keeps each armed instant once; on iOS a weekly one follows the wall clock. */
   travelTo(zone: string): void {
     this.zone = zone;
     setTimeZone(zone);
@@ -124,6 +129,17 @@ export class Phone {
     if (!IS_ANDROID) return;
     this.isStopped = true;
     this.alarms.armed.clear();
+  }
+
+  /** Android 14 as it comes: an alarm may be up to an hour late. Withdrawing access also stops the app. */
+  withdrawExactAlarms(delay: () => number): void {
+    this.alarms.delay = delay;
+    this.forceStop();
+  }
+
+  /** The alarms that are already armed stay inexact. */
+  allowExactAlarms(): void {
+    this.alarms.delay = () => 0;
   }
 
   /** What fell due while the phone was off is skipped. */

@@ -91,9 +91,10 @@ export async function moveIn(town = 'Pozzuoli') {
   await tap('Continue');
 }
 
-/** Each tile is named like "Tuesday: Paper". */
+/** Each tile is named like "Tuesday: Paper". The question about the leaflet is left open. */
 export async function saveCalendar(...tiles: string[]) {
   await openTab('Waste');
+  if (screen.queryByRole('button', {name: 'Edit'})) await tap('Edit');
   for (const tile of tiles) {
     fireEvent.press(screen.getByLabelText(tile));
   }

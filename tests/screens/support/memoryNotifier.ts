@@ -1,15 +1,19 @@
 import type {NotificationStatus} from '../../../src/lib/notificationAccess';
-import {reminderId} from '../../../src/services/notifier/ids';
-import type {
-  NotificationName,
-  Notifier,
-} from '../../../src/services/notifier/types';
+import {
+  weeklyId,
+  type NotificationName,
+} from '../../../src/lib/notificationIds';
+import type {Notifier} from '../../../src/services/notifier/types';
 import type {Weekday} from '../../../src/types/waste';
 
 const fresh = () => ({
   status: 'allowed' as NotificationStatus,
   /** What the status becomes once the resident has answered the prompt. */
   answer: undefined as NotificationStatus | undefined,
+  /** The prompt stays open until this resolves. */
+  reading: Promise.resolve(),
+  /** The tap that launches the app, if one does. */
+  launchTap: undefined as NotificationName | undefined,
   isRefusingAlarms: false,
   scheduled: [] as {id: string; weekday: Weekday; time: string; body: string}[],
   cancelled: [] as string[],
@@ -23,16 +27,20 @@ export const resetNotifications = () => Object.assign(notifications, fresh());
 
 export const memoryNotifier: Notifier = {
   async nameChannels() {},
-  status: async () => notifications.status,
+  status: async () => ({
+    reminder: notifications.status,
+    alert: notifications.status,
+  }),
+  scheduledIds: async () => notifications.scheduled.map(({id}) => id),
 
   async requestPermission() {
+    await notifications.reading;
     notifications.status = notifications.answer ?? notifications.status;
   },
 
-  async schedule(weekday, time, body) {
+  async schedule(weekday, time, body, {id = weeklyId(weekday)} = {}) {
     if (notifications.isRefusingAlarms) throw new Error('Alarm refused');
     if (notifications.status !== 'allowed') return undefined;
-    const id = reminderId(weekday);
     notifications.scheduled = [
       ...notifications.scheduled.filter(item => item.id !== id),
       {id, weekday, time, body},
@@ -61,6 +69,8 @@ export const memoryNotifier: Notifier = {
 
   onTap(listener) {
     notifications.tapListeners.add(listener);
+    if (notifications.launchTap) listener(notifications.launchTap);
+    notifications.launchTap = undefined;
     return () => notifications.tapListeners.delete(listener);
   },
 };

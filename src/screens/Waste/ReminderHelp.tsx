@@ -2,15 +2,16 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl, type MessageDescriptor} from 'react-intl';
 import {View} from 'react-native';
 
-import {AppText} from '../components/AppText';
-import {Button} from '../components/Button';
-import {layout} from '../components/layout';
-import {Page} from '../components/Page';
-import {useHandOff} from '../hooks/useHandOff';
-import {useServices} from '../hooks/useRuntime';
-import {common} from '../i18n/common';
-import {wasteMessages} from '../i18n/waste';
-import type {HelpTopic, SettingsPage} from '../services/device/types';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {layout} from '../../components/layout';
+import {Page} from '../../components/Page';
+import {useHandOff} from '../../hooks/useHandOff';
+import {useReminders} from '../../hooks/useReminders';
+import {useServices} from '../../hooks/useRuntime';
+import {common} from '../../i18n/common';
+import {wasteMessages} from '../../i18n/waste';
+import type {HelpTopic, SettingsPage} from '../../services/device/types';
 
 const m = defineMessages({
   unusedApps: {id: 'help.unusedApps', defaultMessage: 'Unused apps'},
@@ -23,7 +24,7 @@ const m = defineMessages({
   exactAlarmsText: {
     id: 'help.exactAlarmsText',
     defaultMessage:
-      'A reminder can be an hour late unless you allow “Alarms and reminders”. Then come back here.',
+      'Allow “Alarms and reminders”, then come back here. Otherwise a reminder can be an hour late.',
   },
   battery: {id: 'help.battery', defaultMessage: 'Battery limits'},
   batteryText: {
@@ -67,6 +68,7 @@ export function ReminderHelp(): ReactElement {
   const {formatMessage: t} = useIntl();
   const {helpTopics} = useServices().device;
   const {openSettings} = useHandOff();
+  const {rearm} = useReminders();
   return (
     <Page tabIndex={0}>
       <AppText variant="heading">{t(wasteMessages.help)}</AppText>
@@ -81,7 +83,8 @@ export function ReminderHelp(): ReactElement {
                 look="outlined"
                 label={common.openSettings}
                 aria-label={`${t(common.openSettings)}: ${t(title)}`}
-                onPress={() => openSettings(page)}
+                // An alarm stays inexact until it is armed again.
+                onPress={() => openSettings(page).then(rearm)}
               />
             )}
           </View>
