@@ -58,7 +58,7 @@ export class App {
 
   async save(): Promise<void> {
     await this.button(/Save$/).click();
-    await expect(this.text('Calendar saved')).toBeVisible();
+    await expect(this.text('Your week')).toBeVisible();
   }
 
   async saveCalendar(...tiles: string[]): Promise<void> {
