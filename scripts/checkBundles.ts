@@ -21,7 +21,7 @@ const OUTPUT = path.join(ROOT, '.cache', 'bundles');
 const MONDAY = 2;
 
 const STEPS: Step[] = [
-  {do: 'launch', shows: 'Imposta il tuo calendario'},
+  {do: 'launch', shows: 'Rifiuti'},
   {do: 'connect', shows: 'Ultime notizie'},
   {do: 'tap', control: '^Rifiuti'},
   {do: 'tap', control: '^Martedì: Carta'},
