@@ -1,4 +1,37 @@
+import type {Page} from '@playwright/test';
+
+import {PLACES_URL} from './support/addresses';
 import {expect, test} from './support/app';
+import {HOSPITAL} from './support/replies';
+
+/** Its sheet is taller than the smallest screen. */
+const TALL_PLACE = {
+  elements: [
+    {
+      type: 'node',
+      id: 1,
+      lat: 40.85,
+      lon: 14.075,
+      tags: {
+        amenity: 'hospital',
+        name: HOSPITAL,
+        'addr:street': 'Via di Prova',
+        phone: '081 0000001',
+        opening_hours: 'Mo-Fr 08:00-12:00,15:00-17:00; Sa 08:00-12:00; Su off',
+      },
+    },
+  ],
+};
+
+/** Waits until the sheet has slid in, without the scrolling that a click would do. */
+async function expectSheet(page: Page, action: string | RegExp) {
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('heading')).toBeInViewport({ratio: 1});
+  await expect(sheet.getByRole('button', {name: action})).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByTestId('tapShield')).toHaveCount(0);
+}
 
 for (const viewport of [
   {width: 320, height: 568},
@@ -28,6 +61,100 @@ for (const viewport of [
       await chooseTwice(/^Municipality:/);
       await app.openFromMore('Settings and About');
       await chooseTwice(/^Home municipality/);
+    });
+
+    test('each sheet is in view, on a second open too', async ({app, page}) => {
+      async function openTwice(
+        opener: string,
+        action: string | RegExp,
+        exit: string,
+      ) {
+        for (let round = 0; round < 2; round++) {
+          await app.button(opener).click();
+          await expectSheet(page, action);
+          await app.button(exit).click();
+          await expect(page.getByRole('dialog')).toBeHidden();
+        }
+      }
+      await page.route(PLACES_URL, route =>
+        route.fulfill({
+          json: TALL_PLACE,
+          headers: {'Access-Control-Allow-Origin': '*'},
+        }),
+      );
+      await app.start();
+      await app.openTab('Map');
+      await openTwice(HOSPITAL, 'Directions', 'Close');
+      await app.openTab('Contacts');
+      await openTwice('Centralino del Comune', 'Copy', 'Close');
+      await app.openFromMore('Settings and About');
+      await openTwice('Delete all my data', /Delete$/, 'Cancel');
+    });
+
+    test('a sheet drags shut, and holds the focus while it is open', async ({
+      app,
+      page,
+    }) => {
+      const sheet = page.getByRole('dialog');
+      await app.start();
+      await app.openTab('Map');
+      await app.button(HOSPITAL).click();
+      await expectSheet(page, 'Close');
+      for (let stop = 0; stop < 6; stop++) {
+        await page.keyboard.press('Tab');
+        expect(
+          await sheet.evaluate(node =>
+            node.parentElement!.contains(document.activeElement),
+          ),
+        ).toBe(true);
+      }
+      await sheet.getByRole('heading').hover();
+      await page.mouse.down();
+      await page.mouse.move(viewport.width / 2, viewport.height - 10, {
+        steps: 12,
+      });
+      await page.mouse.up();
+      await expect(sheet).toBeHidden();
+      await app.button(HOSPITAL).click();
+      await expectSheet(page, 'Directions');
+    });
+
+    test('a double tap on "Delete all my data" leaves the question waiting', async ({
+      app,
+      page,
+    }) => {
+      await app.start();
+      await app.openFromMore('Settings and About');
+      await app.doubleTap(app.button('Delete all my data'));
+      await expectSheet(page, /Delete$/);
+      await app.doubleTap(app.button(/Delete$/));
+      await expect(app.button('Continue')).toBeVisible();
+      await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
+    });
+
+    test('a double tap on a place only opens it', async ({app, page}) => {
+      await app.start();
+      await app.openTab('Map');
+      for (const name of ['Municipio di Pozzuoli', HOSPITAL]) {
+        await app.doubleTap(app.button(name));
+        await expectSheet(page, 'Add to favourites');
+        await app.doubleTap(app.button('Close'));
+        await expect(page.getByRole('dialog')).toBeHidden();
+      }
+      expect(await app.outbox('opened')).toEqual([]);
+    });
+
+    test('a double tap on "Add" changes no bin on the page beneath', async ({
+      app,
+      page,
+    }) => {
+      await app.start();
+      await app.openTab('Waste');
+      await app.button('Tuesday: Other').click();
+      await page.getByLabel('What is collected?').fill('Nappies');
+      await app.doubleTap(app.button(/^Add$/));
+      await expect(app.tile('Tuesday: Nappies')).toBeChecked();
+      await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(1);
     });
   });
 }

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -16,7 +16,7 @@ import {EmptyState} from './EmptyState';
 import type {IconName} from './Icon';
 import {layout} from './layout';
 import {TapShield} from './TapShield';
-import {Toast} from './Toast';
+import {ToastEcho} from './Toast';
 
 type Props = {
   icon: IconName;
@@ -27,9 +27,14 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The library's own announces itself to a screen reader, in English. */
+// The library's own backing and handle announce themselves to a screen reader, in English.
+
 function Backing({style}: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.sheet]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
 }
 
 /**
@@ -46,6 +51,7 @@ export function Sheet({
   const {top, bottom} = useSafeAreaInsets();
   const guardTaps = useTapGuard();
   useLayoutEffect(() => {
+    Keyboard.dismiss();
     guardTaps();
     return guardTaps;
   }, [guardTaps]);
@@ -56,7 +62,9 @@ export function Sheet({
       navigationBarTranslucent
       aria-label={heading.title}
       onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureHandlerRootView
+        style={styles.scrim}
+        onAccessibilityEscape={onClose}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -64,10 +72,10 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
         <BottomSheet
-          topInset={top + 48}
-          animateOnMount={false}
-          enableContentPanningGesture={false}
-          handleComponent={null}
+          topInset={top + spacing.page}
+          enablePanDownToClose
+          onClose={onClose}
+          handleComponent={Handle}
           backgroundComponent={Backing}
           accessible={false}
           accessibilityRole={null}
@@ -75,9 +83,11 @@ export function Sheet({
           <BottomSheetScrollView>
             <View
               style={[
-                layout.padded,
                 layout.stack,
-                {paddingBottom: bottom + spacing.page},
+                {
+                  paddingHorizontal: spacing.page,
+                  paddingBottom: bottom + spacing.page,
+                },
               ]}>
               <EmptyState {...heading} />
               {children}
@@ -85,7 +95,7 @@ export function Sheet({
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-        <Toast />
+        <ToastEcho />
         <TapShield />
       </GestureHandlerRootView>
     </Modal>
@@ -94,6 +104,14 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim},
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.s,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
   sheet: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {useFavourites, useFavouritesActions} from '../hooks/useStores';
+import {useTapGuard} from '../hooks/useTapGuard';
 import type {FavouriteTarget} from '../types/favourites';
 import {Button} from './Button';
 
@@ -12,6 +13,7 @@ const m = defineMessages({
 
 export function StarButton(target: FavouriteTarget): ReactElement {
   const {add, remove} = useFavouritesActions();
+  const guardTaps = useTapGuard();
   const isOn = useFavourites().items.some(
     ({targetType, targetId}) =>
       targetType === target.targetType && targetId === target.targetId,
@@ -21,7 +23,10 @@ export function StarButton(target: FavouriteTarget): ReactElement {
       look="outlined"
       icon={isOn ? 'star' : 'star-border'}
       label={isOn ? m.remove : m.add}
-      onPress={() => (isOn ? remove : add)(target)}
+      onPress={() => {
+        guardTaps();
+        (isOn ? remove : add)(target);
+      }}
     />
   );
 }

@@ -1,6 +1,11 @@
 import {useEffect, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
@@ -10,11 +15,24 @@ import {AppText} from './AppText';
 
 const SHOWN_FOR = 6000;
 
+function Bubble(props: ViewProps): ReactNode {
+  const {formatMessage: t} = useIntl();
+  const {shown} = useStore(useToast());
+  const {top} = useSafeAreaInsets();
+  return (
+    shown && (
+      <View {...props} style={[styles.toast, {top: top + spacing.s}]}>
+        <AppText color={colors.surface}>{t(shown.message)}</AppText>
+      </View>
+    )
+  );
+}
+
+/** Shows, announces and times the message. There is one, at the root. */
 export function Toast(): ReactNode {
   const {formatMessage: t} = useIntl();
   const toast = useToast();
   const {shown} = useStore(toast);
-  const {top} = useSafeAreaInsets();
 
   useEffect(() => {
     if (!shown) return;
@@ -23,13 +41,12 @@ export function Toast(): ReactNode {
     return () => clearTimeout(timer);
   }, [shown, t, toast]);
 
-  return (
-    shown && (
-      <View role="alert" style={[styles.toast, {top: top + spacing.s}]}>
-        <AppText color={colors.surface}>{t(shown.message)}</AppText>
-      </View>
-    )
-  );
+  return <Bubble role="alert" />;
+}
+
+/** A silent copy, for a window that covers the root. */
+export function ToastEcho(): ReactNode {
+  return <Bubble aria-hidden />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import {defineMessages} from 'react-intl';
 import type {SettingsPage} from '../services/device/types';
 import type {Point} from '../types/feed';
 import {useServices, useToast} from './useRuntime';
+import {useTapGuard} from './useTapGuard';
 
 const m = defineMessages({
   copied: {id: 'handOff.copied', defaultMessage: 'Copied'},
@@ -23,13 +24,19 @@ export function useHandOff(): HandOff {
   const {device} = useServices();
   const {show, showIfFails} = useToast();
   const {openSettings} = device;
+  const guardTaps = useTapGuard();
+  /** The other app takes a moment to appear, and a second tap would open it twice. */
+  function leaveFor(action: Promise<unknown>): Promise<void> {
+    guardTaps();
+    return showIfFails(action);
+  }
   return {
-    openLink: url => showIfFails(device.openLink(url)),
-    openDirections: to => showIfFails(device.openDirections(to)),
-    openSettings: openSettings && (page => showIfFails(openSettings(page))),
+    openLink: url => leaveFor(device.openLink(url)),
+    openDirections: to => leaveFor(device.openDirections(to)),
+    openSettings: openSettings && (page => leaveFor(openSettings(page))),
     copy: text => showIfFails(device.copy(text).then(() => show(m.copied))),
     share: (title, ...lines) =>
-      showIfFails(
+      leaveFor(
         device
           .share(title, [title, ...lines].filter(Boolean).join('\n'))
           .then(outcome => outcome === 'copied' && show(m.copied)),

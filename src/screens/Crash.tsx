@@ -6,6 +6,7 @@ import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {layout} from '../components/layout';
 import {Page} from '../components/Page';
+import {useTapGuard} from '../hooks/useTapGuard';
 
 const m = defineMessages({
   title: {id: 'crash.title', defaultMessage: 'Something went wrong'},
@@ -19,9 +20,14 @@ const m = defineMessages({
 
 export function Crash({onRestart}: {onRestart: () => void}): ReactElement {
   const {formatMessage: t} = useIntl();
+  const guardTaps = useTapGuard();
+  function restart(): void {
+    guardTaps();
+    onRestart();
+  }
   return (
     <SafeAreaView style={layout.fill}>
-      <Page dock={<Button label={m.restart} onPress={onRestart} />}>
+      <Page dock={<Button label={m.restart} onPress={restart} />}>
         <EmptyState icon="error-outline" title={t(m.title)} text={t(m.text)} />
       </Page>
     </SafeAreaView>

@@ -4,17 +4,19 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 
+import {AppText} from '../components/AppText';
 import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
 import {Icon} from '../components/Icon';
+import {layout} from '../components/layout';
 import {Page} from '../components/Page';
-import {Sheet} from '../components/Sheet';
 import {TextField} from '../components/TextField';
 import {UnreadableNotice} from '../components/UnreadableNotice';
 import {useHandOff} from '../hooks/useHandOff';
 import {useApplyPhoto} from '../hooks/useProfilePhoto';
 import {useServices} from '../hooks/useRuntime';
 import {useProfile, useProfileActions} from '../hooks/useStores';
+import {useTapGuard} from '../hooks/useTapGuard';
 import {common, commonPhrases} from '../i18n/common';
 import {tidyLine} from '../lib/text';
 import {colors} from '../lib/theme';
@@ -46,6 +48,7 @@ export function Profile(): ReactElement {
   const actions = useProfileActions();
   const {openSettings} = useHandOff();
   const applyPhoto = useApplyPhoto();
+  const guardTaps = useTapGuard();
   const [name, setName] = useState(displayName);
   const [step, setStep] = useState<'choosing' | 'denied'>();
 
@@ -54,10 +57,10 @@ export function Profile(): ReactElement {
     if (fits(typed)) actions.setName(tidyLine(typed));
   }
 
-  // The sheet stays open meanwhile: iOS cannot show the picker over one that is closing.
   async function change(
     outcome: Parameters<typeof applyPhoto>[0],
   ): Promise<void> {
+    guardTaps();
     setStep((await applyPhoto(outcome)) ? 'denied' : undefined);
   }
 
@@ -89,7 +92,12 @@ export function Profile(): ReactElement {
       <Button
         look="outlined"
         label={m.change}
-        onPress={() => setStep('choosing')}
+        icon={step === 'choosing' ? 'expand-less' : 'expand-more'}
+        aria-expanded={step === 'choosing'}
+        onPress={() => {
+          guardTaps();
+          setStep(step === 'choosing' ? undefined : 'choosing');
+        }}
       />
       {step === 'denied' && (
         <Banner text={t(m.denied)}>
@@ -101,18 +109,16 @@ export function Profile(): ReactElement {
           )}
         </Banner>
       )}
+      {/* Not a sheet: closing a modal under the picker can freeze iOS. */}
       {step === 'choosing' && (
-        <Sheet
-          icon="photo-camera"
-          title={t(m.change)}
-          text={t(m.stays)}
-          closeLabel={common.cancel}
-          onClose={() => setStep(undefined)}>
+        <View style={layout.stack}>
           <Button
+            icon="photo-camera"
             label={m.camera}
             onPress={() => change(photos.pick('camera'))}
           />
           <Button
+            icon="photo-library"
             label={m.gallery}
             onPress={() => change(photos.pick('gallery'))}
           />
@@ -123,7 +129,10 @@ export function Profile(): ReactElement {
               onPress={() => change({photoUri: null})}
             />
           ) : null}
-        </Sheet>
+          <AppText variant="small" style={layout.centred}>
+            {t(m.stays)}
+          </AppText>
+        </View>
       )}
     </Page>
   );
@@ -131,9 +140,9 @@ export function Profile(): ReactElement {
 
 const styles = StyleSheet.create({
   portrait: {
-    width: 144,
-    height: 144,
-    borderRadius: 72,
+    width: 120,
+    height: 120,
+    borderRadius: 60,
     overflow: 'hidden',
     alignSelf: 'center',
     alignItems: 'center',

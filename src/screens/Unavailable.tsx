@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 
 import {EmptyState} from '../components/EmptyState';
 import {Page} from '../components/Page';
 import {StarButton} from '../components/StarButton';
+import {favouriteMessages} from '../i18n/favourites';
 import type {FavouriteTarget} from '../types/favourites';
-
-const m = defineMessages({
-  gone: {id: 'unavailable.gone', defaultMessage: 'No longer available'},
-});
 
 export function Unavailable({
   route,
@@ -21,7 +18,7 @@ export function Unavailable({
       <EmptyState
         icon="search-off"
         title={route.params.title}
-        text={t(m.gone)}
+        text={t(favouriteMessages.gone)}
       />
     </Page>
   );

@@ -2,8 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {AppText} from '../components/AppText';
+import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
-import {EmptyState} from '../components/EmptyState';
 import {FeedStatus} from '../components/FeedStatus';
 import {Page} from '../components/Page';
 import {TownList} from '../components/TownList';
@@ -13,6 +13,10 @@ import {useSettingsActions} from '../hooks/useStores';
 import {common} from '../i18n/common';
 
 const m = defineMessages({
+  purpose: {
+    id: 'welcome.purpose',
+    defaultMessage: 'This app reminds you each evening which waste to put out.',
+  },
   continue: {id: 'welcome.continue', defaultMessage: 'Continue'},
 });
 
@@ -31,7 +35,8 @@ export function Welcome(): ReactElement {
 
   return (
     <Page dock={<Button label={m.continue} onPress={proceed} />}>
-      <EmptyState icon="info-outline" text={t(common.disclaimer)} />
+      <AppText variant="strong">{t(m.purpose)}</AppText>
+      <Banner tone="info" text={t(common.disclaimer)} />
       <AppText variant="heading">{t(common.chooseTown)}</AppText>
       {feed ? (
         <TownList

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 
-import {favouriteSchema, type FavouriteTarget} from '../types/favourites';
+import {
+  favouriteSchema,
+  type Favourite,
+  type FavouriteTarget,
+} from '../types/favourites';
 import {defineStore} from './defineStore';
 
 function idOf({targetType, targetId}: FavouriteTarget): string {
@@ -23,6 +27,12 @@ export const openFavourites = defineStore({
         save({items: [added, ...without(target).items]});
       },
       remove: (target: FavouriteTarget) => save(without(target)),
+      /** Puts a removed favourite back where it was. */
+      restore(favourite: Favourite, index: number) {
+        const {items} = without(favourite);
+        items.splice(index, 0, favourite);
+        return save({items});
+      },
     };
   },
 });

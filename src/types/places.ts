@@ -5,8 +5,10 @@ export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 export const placeSchema = v.object({
   id: v.string(),
+  /** The ids of the other elements that map the same place. */
+  twinIds: v.optional(v.array(v.string())),
   kind: v.picklist(PLACE_KINDS),
-  /** Empty when OpenStreetMap has none: screens then show the kind. */
+  /** Empty when OpenStreetMap has none: screens then show the kind and the nearest town. */
   name: v.string(),
   lat: v.number(),
   lon: v.number(),

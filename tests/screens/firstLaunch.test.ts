@@ -20,6 +20,7 @@ const CONNECT = 'Connect to load local information';
 describe('first launch', () => {
   test('check 1: the disclaimer and a town lead to Home, with weather and no calendar', async () => {
     await launch();
+    expectText('This app reminds you each evening which waste to put out.');
     expectText(DISCLAIMER);
     await tap('Continue');
     expectText(DISCLAIMER);

@@ -11,6 +11,7 @@ import {
 
 import {screen} from '@testing-library/react-native';
 import {openSettings} from 'expo-linking';
+import {Modal} from 'react-native';
 
 import {camera, files} from './support/camera';
 
@@ -26,6 +27,17 @@ describe('the profile photo', () => {
     expect([...files]).toEqual([
       [source.uri, {width: 512, height: 512, format: 'jpeg'}],
     ]);
+  });
+
+  test('is changed and removed on the page, with no modal under the picker', async () => {
+    await moveIn();
+    await takePhoto();
+    await tap('Change photo');
+    expectText('Gallery');
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+    await tap('Remove');
+    expect(screen.queryByLabelText('Profile photo')).toBeNull();
+    expect(files.size).toBe(0);
   });
 
   test('a denied camera is explained, with a link to Settings', async () => {

@@ -30,6 +30,7 @@ test('an outline is placed at its centre, with its address and first clear numbe
   ).toEqual([
     {
       id: 'way/7',
+      twinIds: [],
       kind: 'hospital',
       name: 'Ospedale',
       lat: 40.8,
@@ -65,7 +66,10 @@ test('a place mapped twice is one, and a distant namesake is another', () => {
       node(2, {...hospital, phone: '0818551111'}, 40.851),
       node(3, hospital, 40.9),
     ),
-  ).toMatchObject([{id: 'node/1', phone: '+390818551111'}, {id: 'node/3'}]);
+  ).toMatchObject([
+    {id: 'node/1', twinIds: ['node/2'], phone: '+390818551111'},
+    {id: 'node/3'},
+  ]);
 });
 
 test.each([

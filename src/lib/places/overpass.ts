@@ -54,6 +54,7 @@ function toPlace(element: unknown): Place | undefined {
   const street = tags['addr:street'] || tags['addr:place'];
   return {
     id: `${type}/${id}`,
+    twinIds: [],
     kind,
     name: tags.name || tags.operator || '',
     lat,
@@ -83,6 +84,7 @@ function mergeTwins(places: Place[]): Place[] {
       other => metresBetween(other, place) < SAME_PLACE_METRES,
     );
     if (twin) {
+      twin.twinIds?.push(place.id);
       twin.address ??= place.address;
       twin.openingHours ??= place.openingHours;
       twin.phone ??= place.phone;

@@ -18,9 +18,13 @@ const m = defineMessages({
   },
 });
 
-type Props = {problem: LocationProblem};
+type Props = {
+  problem: LocationProblem;
+  /** The resident goes to turn location on, so wants to see where they are. */
+  onLocate: () => void;
+};
 
-export function LocationBanner({problem}: Props): ReactElement {
+export function LocationBanner({problem, onLocate}: Props): ReactElement {
   const {formatMessage: t} = useIntl();
   const {openSettings} = useHandOff();
   return (
@@ -29,9 +33,10 @@ export function LocationBanner({problem}: Props): ReactElement {
         <Button
           look="outlined"
           label={common.settings}
-          onPress={() =>
-            openSettings(problem === 'denied' ? 'app' : 'location')
-          }
+          onPress={() => {
+            onLocate();
+            void openSettings(problem === 'denied' ? 'app' : 'location');
+          }}
         />
       )}
     </Banner>

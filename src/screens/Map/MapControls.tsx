@@ -20,20 +20,32 @@ const m = defineMessages({
   hospital: {id: 'map.hospital', defaultMessage: 'Hospitals'},
   recycling: {id: 'map.recycling', defaultMessage: 'Recycling centres'},
   failed: {id: 'map.failed', defaultMessage: "Couldn't load places"},
+  allOff: {
+    id: 'map.allOff',
+    defaultMessage: 'Choose a category above to see its places.',
+  },
+  none: {
+    id: 'map.none',
+    defaultMessage: 'No places of this kind are listed for the area.',
+  },
 });
 
 type Props = {
   view: PlacesView;
+  isEmpty: boolean;
   problem?: LocationProblem;
   hidden: PlaceKind[];
   onHide: (kinds: PlaceKind[]) => void;
+  onLocate: () => void;
 };
 
 export function MapControls({
   view,
+  isEmpty,
   problem,
   hidden,
   onHide,
+  onLocate,
 }: Props): ReactElement {
   const {formatMessage: t} = useIntl();
   const isWaiting = useFeed().feed !== undefined && !view.places;
@@ -56,8 +68,14 @@ export function MapControls({
           />
         ))}
       </View>
+      {view.places && isEmpty && (
+        <Banner
+          tone="info"
+          text={t(hidden.length === PLACE_KINDS.length ? m.allOff : m.none)}
+        />
+      )}
       <FeedStatus />
-      {problem && <LocationBanner problem={problem} />}
+      {problem && <LocationBanner problem={problem} onLocate={onLocate} />}
       {isWaiting && !view.hasFailed && <Loading />}
       {isWaiting && view.hasFailed && (
         <Banner text={t(m.failed)}>

@@ -1,25 +1,32 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useIntl} from 'react-intl';
-import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {ExternalLink} from '../../components/ExternalLink';
-import {icons} from '../../components/Icon';
 import {layout} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
 import {useFeed, useHomeTown} from '../../hooks/queries/feed';
 import {usePlaces} from '../../hooks/queries/places';
+import {usePlaceName} from '../../hooks/usePlaceName';
 import {useServices} from '../../hooks/useRuntime';
+import {useFavourites} from '../../hooks/useStores';
 import {common} from '../../i18n/common';
-import {distanceText, placeName} from '../../i18n/places';
 import {CREDIT_LINKS} from '../../lib/links';
-import {boxAround, isInside, nearestFirst} from '../../lib/places/geo';
+import {findPlace, type KnownPlace} from '../../lib/places/findPlace';
+import {boxAround, isInside} from '../../lib/places/geo';
 import {pinColors, spacing} from '../../lib/theme';
 import type {Point} from '../../types/feed';
-import type {Place, PlaceKind} from '../../types/places';
+import type {PlaceKind} from '../../types/places';
 import type {MapTarget, TabRoutes} from '../../types/routes';
 import {MapControls} from './MapControls';
+import {PlaceList} from './PlaceList';
 import {PlaceMap} from './PlaceMap';
 import {PlaceSheet} from './PlaceSheet';
 import {usePosition} from './usePosition';
@@ -28,54 +35,86 @@ const SPOT = 'spot';
 
 export function MapScreen({
   route,
+  navigation,
 }: BottomTabScreenProps<TabRoutes, 'Map'>): ReactElement {
-  const intl = useIntl();
+  const {formatMessage: t} = useIntl();
   const isFocused = useIsFocused();
   const {canShowMap} = useServices().device;
   const towns = useFeed().feed?.municipalities ?? [];
   const home = useHomeTown() ?? towns[0];
   const view = usePlaces(isFocused);
+  const nameOf = usePlaceName();
+  const favourites = useFavourites().items;
   const {position, problem} = usePosition(isFocused);
   const [hidden, setHidden] = useState<PlaceKind[]>([]);
-  const [openId, setOpenId] = useState<string>();
-  const [target, setTarget] = useState<MapTarget>();
-  // The map goes to the first fix only, and then stays where the resident drags it.
+  const [opened, setOpened] = useState<KnownPlace>();
+  const [seenParams, setSeenParams] = useState<MapTarget>();
+  // The map goes to a visit's first fix only, and then stays where the resident drags it.
   const [firstFix, setFirstFix] = useState<Point>();
 
-  if (route.params && route.params !== target) {
-    setTarget(route.params);
-    setOpenId(route.params.spot ? SPOT : route.params.placeId);
+  const {spot, placeId} = route.params ?? {};
+  const starred = favourites.find(
+    ({targetType, targetId}) => targetType === 'place' && targetId === placeId,
+  );
+  const target = spot
+    ? {id: SPOT, name: spot.name}
+    : placeId
+      ? {id: placeId, name: starred?.title ?? placeId}
+      : undefined;
+  if (route.params !== seenParams) {
+    setSeenParams(route.params);
+    setOpened(target);
   }
-  if (position && !firstFix && isInside(position, boxAround(towns)))
+  const canFix = isFocused && !problem;
+  if (canFix && position && !firstFix && isInside(position, boxAround(towns)))
     setFirstFix(position);
-  if (problem && firstFix) setFirstFix(undefined);
+  if (!canFix && firstFix) setFirstFix(undefined);
 
-  const placeWith = (id?: string): Place | undefined =>
-    view.places?.find(place => place.id === id);
-  const spot = target?.spot;
-  const centre = spot ?? placeWith(target?.placeId) ?? firstFix ?? home;
-  const opened = openId === SPOT ? spot : placeWith(openId);
+  // What another screen asked to see lasts for that visit. The new params close the sheet too.
+  const forgetTarget = useCallback(
+    () => navigation.replaceParams({}),
+    [navigation],
+  );
+  useEffect(
+    () => navigation.addListener('blur', forgetTarget),
+    [forgetTarget, navigation],
+  );
+
+  const locate = (known?: KnownPlace): typeof spot =>
+    known?.id === SPOT ? spot : known && findPlace(view.places ?? [], known);
+  const centre = locate(target) ?? firstFix ?? home;
   const shown = useMemo(
     () => view.places?.filter(({kind}) => !hidden.includes(kind)) ?? [],
     [view.places, hidden],
   );
   const hasMap = canShowMap && centre !== undefined;
-  const origin = position ?? home;
-  const listed = useMemo(
-    () => (origin && !hasMap ? nearestFirst(shown, origin) : shown),
-    [hasMap, origin, shown],
+  const pins = useMemo(
+    () =>
+      hasMap
+        ? [
+            ...shown.map(place => ({
+              ...place,
+              name: nameOf(place),
+              color: pinColors[place.kind],
+            })),
+            ...(spot ? [{...spot, id: SPOT, color: pinColors.spot}] : []),
+          ]
+        : [],
+    [hasMap, nameOf, shown, spot],
   );
   const controls = (
     <MapControls
       view={view}
+      isEmpty={shown.length === 0}
       problem={problem}
       hidden={hidden}
       onHide={setHidden}
+      onLocate={forgetTarget}
     />
   );
   const credit = (
     <ExternalLink
-      label={intl.formatMessage(common.osmCredit)}
+      label={t(common.osmCredit)}
       url={CREDIT_LINKS.openStreetMap}
     />
   );
@@ -89,52 +128,38 @@ export function MapScreen({
             contentContainerStyle={styles.inset}>
             {controls}
           </ScrollView>
-          <PlaceMap
-            centre={centre}
-            showsPosition={isFocused && position !== undefined}
-            onPress={setOpenId}
-            pins={[
-              ...shown.map(place => ({
-                ...place,
-                name: placeName(intl, place),
-                color: pinColors[place.kind],
-              })),
-              ...(spot ? [{...spot, id: SPOT, color: pinColors.spot}] : []),
-            ]}
-          />
+          <View style={layout.fill}>
+            {isFocused && (
+              <PlaceMap
+                centre={centre}
+                pins={pins}
+                showsPosition={position !== undefined}
+                onPress={setOpened}
+              />
+            )}
+          </View>
           <View style={styles.credit}>{credit}</View>
         </>
       ) : (
-        <FlatList
-          data={listed}
-          initialNumToRender={6}
-          windowSize={3}
-          contentContainerStyle={layout.padded}
-          ListHeaderComponent={
+        <PlaceList
+          header={
             <>
               {controls}
               {credit}
             </>
           }
-          renderItem={({item}) => (
-            <ListRow
-              icon={icons[item.kind]}
-              tint={pinColors[item.kind]}
-              title={placeName(intl, item)}
-              details={[
-                item.address,
-                position && distanceText(intl, position, item),
-              ]}
-              onPress={() => setOpenId(item.id)}
-            />
-          )}
+          places={shown}
+          position={position}
+          home={home}
+          onPress={setOpened}
         />
       )}
-      {opened && isFocused && (
+      {opened && isFocused && (view.places || opened.id === SPOT) && (
         <PlaceSheet
-          to={opened}
+          known={opened}
+          to={locate(opened)}
           position={position}
-          onClose={() => setOpenId(undefined)}
+          onClose={() => setOpened(undefined)}
         />
       )}
     </View>

@@ -6,7 +6,7 @@ import {watchPosition} from './watchPosition';
 export type LocationAccess = 'allowed' | 'denied' | 'switchedOff';
 
 export type Locator = {
-  /** Prompts only if the resident has not yet answered. */
+  /** Prompts only if the resident has not yet answered, or iOS's "Allow Once" has expired. */
   access: () => Promise<LocationAccess>;
   watch: (listener: (position: Point) => void) => Promise<() => void>;
 };
@@ -18,7 +18,9 @@ export function createLocator(): Locator {
     async access() {
       let {status} = await Location.getForegroundPermissionsAsync();
       if (status === 'undetermined') {
-        prompt ??= Location.requestForegroundPermissionsAsync();
+        prompt ??= Location.requestForegroundPermissionsAsync().finally(
+          () => (prompt = undefined),
+        );
         ({status} = await prompt);
       }
       if (status !== 'granted') return 'denied';

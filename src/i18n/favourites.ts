@@ -1,0 +1,5 @@
+import {defineMessages} from 'react-intl';
+
+export const favouriteMessages = defineMessages({
+  gone: {id: 'unavailable.gone', defaultMessage: 'No longer available'},
+});
