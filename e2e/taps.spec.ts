@@ -23,6 +23,14 @@ const TALL_PLACE = {
   ],
 };
 
+const serveTallPlace = (page: Page) =>
+  page.route(PLACES_URL, route =>
+    route.fulfill({
+      json: TALL_PLACE,
+      headers: {'Access-Control-Allow-Origin': '*'},
+    }),
+  );
+
 /** Waits until the sheet has slid in, without the scrolling that a click would do. */
 async function expectSheet(page: Page, action: string | RegExp) {
   const sheet = page.getByRole('dialog');
@@ -76,12 +84,7 @@ for (const viewport of [
           await expect(page.getByRole('dialog')).toBeHidden();
         }
       }
-      await page.route(PLACES_URL, route =>
-        route.fulfill({
-          json: TALL_PLACE,
-          headers: {'Access-Control-Allow-Origin': '*'},
-        }),
-      );
+      await serveTallPlace(page);
       await app.start();
       await app.openTab('Map');
       await openTwice(HOSPITAL, 'Directions', 'Close');
@@ -158,3 +161,34 @@ for (const viewport of [
     });
   });
 }
+
+test.describe('on a short touch screen', () => {
+  test.use({
+    viewport: {width: 320, height: 440},
+    hasTouch: true,
+    isMobile: true,
+  });
+
+  test('a finger scrolls a tall sheet to its last button', async ({
+    app,
+    context,
+    page,
+  }) => {
+    await serveTallPlace(page);
+    await app.start();
+    await app.openTab('Map');
+    await app.button(HOSPITAL).click();
+    await expectSheet(page, 'Directions');
+    await expect(app.button('Close')).not.toBeInViewport();
+    const browser = await context.newCDPSession(page);
+    const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', y?: number) =>
+      browser.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: y ? [{x: 10, y}] : [],
+      });
+    await touch('touchStart', 420);
+    for (let y = 400; y > 60; y -= 20) await touch('touchMove', y);
+    await touch('touchEnd');
+    await expect(app.button('Close')).toBeInViewport({ratio: 1});
+  });
+});

@@ -16,7 +16,6 @@ const DISCLAIMER = /^This is not an official app of any municipality/;
 test('check 12: deleting all data returns to first launch with nothing scheduled', async () => {
   await moveIn();
   await saveCalendar('Tuesday: Paper');
-  await tap('Not now');
   await takePhoto();
   await restart();
   await openFromMore('Settings and About');

@@ -42,7 +42,6 @@ describe('first launch', () => {
     expectText(CONNECT);
     await saveCalendar('Tuesday: Paper');
     expect(notifications.scheduled).toHaveLength(1);
-    await tap('Not now');
     await openTab('Map');
     expectText(CONNECT);
     await openTab('Contacts');

@@ -1,10 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
-import {FlatList, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {layout} from '../../components/layout';
@@ -15,6 +14,7 @@ import {
   useUnreadable,
 } from '../../hooks/useStores';
 import {useTapGuard} from '../../hooks/useTapGuard';
+import {colors} from '../../lib/theme';
 import type {Favourite} from '../../types/favourites';
 import type {StackProps} from '../../types/routes';
 import {SwipeRow} from './SwipeRow';
@@ -105,20 +105,22 @@ export function Favourites({
         }}
       />
       {latest && (
-        <View style={layout.padded}>
-          <Banner
-            tone="info"
-            icon="delete"
-            text={t(phrases.removed, {title: describe(latest.item).title})}>
-            <Button
-              look="outlined"
-              icon="undo"
-              label={m.undo}
-              onPress={() => undo(latest)}
-            />
-          </Banner>
+        <View
+          aria-live="polite"
+          style={[layout.padded, layout.stack, styles.undo]}>
+          <AppText numberOfLines={2}>
+            {t(phrases.removed, {title: describe(latest.item).title})}
+          </AppText>
+          <Button
+            look="outlined"
+            icon="undo"
+            label={m.undo}
+            onPress={() => undo(latest)}
+          />
         </View>
       )}
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({undo: {backgroundColor: colors.paleBlue}});
