@@ -14,6 +14,10 @@ test('cached news and 112 work offline', async ({app, network, page}) => {
   await app.openTab('Contacts');
   await app.button(/^112/).tap();
   await expect.poll(() => app.outbox('opened')).toEqual(['tel:112']);
+
+  network.isReachable = true;
+  await app.button('Retry').tap();
+  await expect(app.text('Offline — last updated')).toBeHidden();
 });
 
 test('the calendar works on a first launch with no network', async ({

@@ -53,8 +53,8 @@ test.each([
     JSON.stringify(sampleFeed({municipalities: []})),
     'refuse the whole file',
   ],
-  ['a cut-off file', good.slice(0, -5), 'Cannot read'],
-  ['Latin-1', Buffer.from(good, 'latin1'), 'not valid for encoding utf-8'],
+  ['a cut-off file', good.slice(0, -5), 'line 1, column'],
+  ['Latin-1', Buffer.from(good, 'latin1'), 'is not UTF-8'],
   ['over 10 MB', good.padEnd(10_000_001), 'over 10 MB'],
 ])('%s fails', (_, bytes, message) => {
   expect(check(bytes)).toMatchObject({

@@ -7,6 +7,7 @@ import {FEED, FORECAST, PLACES} from './replies';
 export class Network {
   feed = structuredClone(FEED);
   isReachable = true;
+  isOverpassDown = false;
   readonly violations: string[] = [];
 
   async attach(context: BrowserContext): Promise<void> {
@@ -33,6 +34,11 @@ export class Network {
       return route.abort();
     }
     if (!this.isReachable) return route.abort('internetdisconnected');
-    return route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}});
+    const status = json === PLACES && this.isOverpassDown ? 504 : 200;
+    return route.fulfill({
+      json,
+      status,
+      headers: {'Access-Control-Allow-Origin': '*'},
+    });
   }
 }

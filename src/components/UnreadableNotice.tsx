@@ -22,6 +22,10 @@ const titles = defineMessages({
     id: 'unreadable.notifiedAlerts',
     defaultMessage: 'The list of alerts already notified could not be read',
   },
+  alertOffer: {
+    id: 'unreadable.alertOffer',
+    defaultMessage: 'Your answer about alerts could not be read',
+  },
   favourites: {
     id: 'unreadable.favourites',
     defaultMessage: 'Your favourites could not be read',

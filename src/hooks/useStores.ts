@@ -26,6 +26,10 @@ export const useHistory = (): Data<'history'> => useData('history');
 export const useHistoryActions = (): Actions<'history'> =>
   useActions('history');
 
+export const useAlertOffer = (): Data<'alertOffer'> => useData('alertOffer');
+export const useAlertOfferActions = (): Actions<'alertOffer'> =>
+  useActions('alertOffer');
+
 export const useFavourites = (): Data<'favourites'> => useData('favourites');
 export const useFavouritesActions = (): Actions<'favourites'> =>
   useActions('favourites');

@@ -11,9 +11,25 @@ export const categoryNames = defineMessages({
   culture: {id: 'category.culture', defaultMessage: 'Culture & Traditions'},
 });
 
-/** When it happens or, failing that, when it was published. */
-export function contentWhen(intl: IntlShape, item: ContentItem): string {
-  return item.startsAt
-    ? feedRange(intl, item.startsAt, item.endsAt)
-    : feedDate(intl, item.publishedAt);
+const m = defineMessages({
+  wholeArea: {id: 'content.wholeArea', defaultMessage: 'Whole area'},
+});
+
+/** "Sport · Aversa". An item with no town is for the whole area. */
+export function contentSubject(
+  {formatMessage: t}: IntlShape,
+  item: ContentItem,
+  town: string | undefined,
+): string {
+  return `${t(categoryNames[item.category])} · ${town ?? t(m.wholeArea)}`;
+}
+
+/** When it happens or, failing that, when it was published. A built-in article is not news, and has no date. */
+export function contentWhen(
+  intl: IntlShape,
+  item: ContentItem,
+  isBuiltIn: boolean,
+): string | undefined {
+  if (item.startsAt) return feedRange(intl, item.startsAt, item.endsAt);
+  return isBuiltIn ? undefined : feedDate(intl, item.publishedAt);
 }

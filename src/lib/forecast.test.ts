@@ -1,14 +1,16 @@
 import {daysToShow, readForecast} from './forecast';
 
-test('a day with a null or a missing value is left out', () => {
+test('a day needs its temperatures, but not its weather code', () => {
   const daily = {
-    time: ['2027-01-06', '2027-01-07', '2027-01-08'],
-    temperature_2m_min: [0, null, 3],
-    temperature_2m_max: [9.5, 10, 11],
-    weather_code: [0, 61],
+    time: ['2027-01-06', '2027-01-07', '2027-01-08', '2027-01-09'],
+    temperature_2m_min: [0, null, 3, 4],
+    temperature_2m_max: [9.5, 10, 11, 12],
+    weather_code: [0, 61, null],
   };
   expect(readForecast({daily})).toEqual([
     {date: '2027-01-06', tMin: 0, tMax: 9.5, code: 0},
+{date: '2027-01-08', tMin: 3, tMax: 11, code: null},
+{date: '2027-01-09', tMin: 4, tMax: 12, code: null},
   ]);
 });
 

@@ -4,12 +4,12 @@ import {romeDate} from './rome';
 
 const DAYS_SHOWN = 6;
 
-/** `date` is in the town's zone; `code` is a WMO weather code. */
+/** `date` is in the town's zone; `code` is a WMO weather code, or null if none was given. */
 export const weatherDaySchema = v.object({
   date: v.pipe(v.string(), v.isoDate()),
   tMin: v.number(),
   tMax: v.number(),
-  code: v.number(),
+  code: v.nullable(v.number()),
 });
 export type WeatherDay = v.InferOutput<typeof weatherDaySchema>;
 
@@ -23,7 +23,7 @@ const replySchema = v.object({
   }),
 });
 
-/** Open-Meteo's parallel arrays as days. A day with a null in it is left out. */
+/** Open-Meteo's parallel arrays as days. A day without both temperatures is left out. */
 export function readForecast(json: unknown): WeatherDay[] {
   const {daily} = v.parse(replySchema, json);
   const days = daily.time
@@ -31,7 +31,7 @@ export function readForecast(json: unknown): WeatherDay[] {
       date,
       tMin: daily.temperature_2m_min[index],
       tMax: daily.temperature_2m_max[index],
-      code: daily.weather_code[index],
+      code: daily.weather_code[index] ?? null,
     }))
     .filter(day => v.is(weatherDaySchema, day));
   if (days.length === 0) throw new Error('The forecast has no usable day');

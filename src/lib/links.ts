@@ -2,16 +2,20 @@ import type {Point} from '../types/feed';
 
 const WEB_LINK = /^https?:\/\/[^\s/\\?#@]+(?:[/?#]\S*)?$/i;
 const LOOPBACK =
-  /^http:\/\/(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?(?:[/?#]|$)/i;
+  /^https?:\/\/(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?(?:[/?#]|$)/i;
 
 /** What may be opened in the browser. */
 export function isWebLink(url: string): boolean {
   return WEB_LINK.test(url);
 }
 
+export function isLoopback(url: string): boolean {
+  return LOOPBACK.test(url);
+}
+
 /** What the app itself may load. */
 export function isLoadable(url: string): boolean {
-  return isWebLink(url) && (/^https:/i.test(url) || LOOPBACK.test(url));
+  return isWebLink(url) && (/^https:/i.test(url) || isLoopback(url));
 }
 
 export function directionsLink({lat, lon}: Point, platform: string): string {

@@ -8,7 +8,7 @@ import type {Notifier} from './notifier/types';
 import {photos, type Photos} from './photos/photos';
 import {createPlacesSource, type PlacesSource} from './placesSource';
 import {createStorage, type Storage} from './storage';
-import {openMeteo, type WeatherSource} from './weatherSource';
+import {createWeatherSource, type WeatherSource} from './weatherSource';
 
 type Addresses = {feedUrl?: string; overpassUrl?: string; appUrl?: string};
 
@@ -35,7 +35,7 @@ export function createServices(addresses: Addresses): Services {
     locator: createLocator(),
     photos,
     feed: createFeedSource(addresses.feedUrl),
-    weather: openMeteo,
+    weather: createWeatherSource(),
     places: createPlacesSource(addresses.overpassUrl),
   };
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import {MINUTE} from '../lib/time';
 import type {KeyValueStore} from '../services/storage';
-import {readRecord, writeRecord} from './record';
+import {readRecord, writeRecord, type RecordFormat} from './record';
 
 /** Each is also the key under which the reply is cached. */
 export const QUERY_KEYS = {
@@ -31,12 +31,20 @@ export function ageOf({fetchedAt}: Fetched<unknown>, now: number): number {
   return fetchedAt > now + 2 * MINUTE ? Infinity : Math.max(0, now - fetchedAt);
 }
 
-/** A query that starts from `caches`, if it is given, and puts each good reply back. */
-export function cachedQuery<Value>(
-  caches: KeyValueStore | undefined,
-  {key, schema, subject = '', freshFor, load}: CachedResource<Value>,
-): UndefinedInitialDataOptions<Fetched<Value>> {
-  const format = {
+/** A `staleTime` that goes by when the value was fetched, in this launch or an earlier one. */
+export function staleAfter(
+  freshFor: number,
+): (query: {state: {data?: Fetched<unknown>}}) => number {
+  return ({state: {data}}) =>
+    data && ageOf(data, Date.now()) < freshFor ? Infinity : 0;
+}
+
+export function cacheFormat<Value>(
+  key: string,
+  schema: v.GenericSchema<unknown, Value>,
+  subject = '',
+): RecordFormat<Fetched<Value> & {subject: string}> {
+  return {
     key,
     schema: v.object({
       subject: v.literal(subject),
@@ -44,17 +52,24 @@ export function cachedQuery<Value>(
       value: schema,
     }) as v.GenericSchema<unknown, Fetched<Value> & {subject: string}>,
   };
+}
+
+/** A query that starts from `caches`, and puts each good reply back. */
+export function cachedQuery<Value>(
+  caches: KeyValueStore,
+  {key, schema, subject = '', freshFor, load}: CachedResource<Value>,
+): UndefinedInitialDataOptions<Fetched<Value>> {
+  const format = cacheFormat(key, schema, subject);
 
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- the key and the subject say all that `load` depends on
   return {
     queryKey: [key, subject],
     async queryFn({signal}) {
       const fetched = {value: await load(signal), fetchedAt: Date.now()};
-      if (caches) writeRecord(caches, format, {subject, ...fetched});
+      writeRecord(caches, format, {subject, ...fetched});
       return fetched;
     },
-    initialData: () => caches && readRecord(caches, format).data,
-    staleTime: ({state: {data}}) =>
-      data && ageOf(data, Date.now()) < freshFor ? Infinity : 0,
+    initialData: () => readRecord(caches, format).data,
+    staleTime: staleAfter(freshFor),
   };
 }

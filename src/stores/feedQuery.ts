@@ -1,23 +1,52 @@
 import type {UndefinedInitialDataOptions} from '@tanstack/react-query';
-import * as v from 'valibot';
 
-import type {Feed} from '../lib/feed/records';
+import {parseFeedText, usableFeed} from '../lib/feed/readFeed';
 import {HOUR} from '../lib/time';
 import type {FeedSource} from '../services/feedSource';
 import type {KeyValueStore} from '../services/storage';
-import {cachedQuery, QUERY_KEYS, type Fetched} from './cachedQuery';
+import {QUERY_KEYS, staleAfter} from './cachedQuery';
+import {
+  cacheFeed,
+  cacheReplyTime,
+  readCachedFeed,
+  wasReadFrom,
+  type CachedFeed,
+} from './feedCache';
+
+/** An unchanged text gives the very same `value`, so nothing is parsed or drawn again. */
+function takeReply(
+  caches: KeyValueStore,
+  text: string,
+  last: CachedFeed | undefined,
+): CachedFeed {
+  const now = Date.now();
+  if (last && wasReadFrom(caches, last, text)) {
+    const confirmed = {...last, fetchedAt: now};
+    cacheReplyTime(caches, confirmed);
+    return confirmed;
+  }
+  const value = usableFeed(parseFeedText(text), last?.value);
+  const feed = {value, readAt: now, fetchedAt: now};
+  cacheFeed(caches, feed, text);
+  return feed;
+}
 
 export function feedQuery(
-  {isBuiltIn, load}: FeedSource,
+  source: FeedSource,
   caches: KeyValueStore,
-): UndefinedInitialDataOptions<Fetched<Feed>> {
-  return cachedQuery(isBuiltIn ? undefined : caches, {
-    key: QUERY_KEYS.feed,
-    // Only `readFeed`'s result is ever cached, so start-up does not check each record again.
-    schema: v.custom<Feed>(feed =>
-      Array.isArray((feed as Feed).municipalities),
-    ),
-    freshFor: 6 * HOUR,
-    load,
-  });
+): UndefinedInitialDataOptions<CachedFeed> {
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- a query client has one source and one cache
+  return {
+    queryKey: [QUERY_KEYS.feed],
+    async queryFn({signal, client, queryKey}) {
+      if (source.isBuiltIn) {
+        const now = Date.now();
+        return {value: source.read(), readAt: now, fetchedAt: now};
+      }
+      const text = await source.download(signal);
+      return takeReply(caches, text, client.getQueryData(queryKey));
+    },
+    initialData: () => (source.isBuiltIn ? undefined : readCachedFeed(caches)),
+    staleTime: staleAfter(6 * HOUR),
+  };
 }

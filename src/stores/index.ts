@@ -1,3 +1,4 @@
+import {openAlertOffer} from './alertOffer';
 import {openCalendar} from './calendar';
 import {openDraft} from './draft';
 import {openFavourites} from './favourites';
@@ -12,6 +13,7 @@ const STORES = {
   settings: openSettings,
   history: openHistory,
   notifiedAlerts: openNotifiedAlerts,
+  alertOffer: openAlertOffer,
   favourites: openFavourites,
   profile: openProfile,
 };

@@ -1,3 +1,5 @@
+export const MAX_FEED_BYTES = 10_000_000;
+
 export const TOWN_GROUPS = ['giugliano', 'pozzuoli', 'aversa'] as const;
 
 export const CONTACT_CATEGORIES = [

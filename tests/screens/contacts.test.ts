@@ -1,7 +1,9 @@
 import {
+  doubleTap,
   expectNoText,
   expectText,
   moveIn,
+  openFromMore,
   openTab,
   restart,
   settle,
@@ -58,4 +60,28 @@ test('a long press offers Copy and Share, and calls nobody', async () => {
   await tap('Copy');
   expect(setStringAsync).toHaveBeenCalledWith('+390818551111');
   expect(openURL).not.toHaveBeenCalled();
+});
+
+test('a search with no match offers the other towns, and a double tap calls nobody', async () => {
+  await moveIn('Aversa');
+  await openTab('Contacts');
+  await type('Search', 'ospedale');
+  expectText('No contact matches your search.');
+  await doubleTap('Search all towns', 'Ospedale Santa Maria');
+  expect(openURL).not.toHaveBeenCalled();
+});
+
+test('each change of home town resets the filter, even a change back', async () => {
+  await moveIn();
+  await openTab('Contacts');
+  await tap('Municipality: Pozzuoli');
+  await tap('All towns', 'radio');
+  await openFromMore('Settings and About');
+  for (const town of ['Aversa', 'Pozzuoli']) {
+    await tap(/^Home municipality/);
+    await tap(town, 'radio');
+  }
+  expect(
+    screen.getByText('Municipality: Pozzuoli', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
 });

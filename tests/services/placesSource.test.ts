@@ -44,7 +44,7 @@ test.each([
   await expect(createPlacesSource(server.url).load(box)).rejects.toThrow();
 });
 
-test('after a 429 nothing is sent for 30 s', async () => {
+test('after a 429 even Retry sends nothing for 30 s', async () => {
   fakeTimeouts();
   const source = createPlacesSource(server.url);
   server.answer = (_, reply) => reply.writeHead(429).end();
@@ -52,6 +52,7 @@ test('after a 429 nothing is sent for 30 s', async () => {
 
   server.answer = (_, reply) => reply.end(JSON.stringify({elements}));
   const sent = jest.spyOn(global, 'fetch');
+  source.endBackOff();
   const retry = source.load(box);
   await jest.advanceTimersByTimeAsync(29_999);
   expect(sent).not.toHaveBeenCalled();

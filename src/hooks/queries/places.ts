@@ -30,6 +30,9 @@ export function usePlaces(isWanted: boolean): PlacesView {
   return {
     places: data?.value,
     hasFailed: isError,
-    retry: () => void refetch({cancelRefetch: false}),
+    retry() {
+      places.endBackOff();
+      void refetch({cancelRefetch: false});
+    },
   };
 }

@@ -37,6 +37,9 @@ export function useWeather(town: Municipality): WeatherView {
     days: data && age < DAY ? daysToShow(data.value, now) : [],
     hoursOld: Math.floor(age / HOUR),
     isLoading: isFetching,
-    retry: () => void refetch(),
+    retry() {
+      services.weather.endBackOff();
+      void refetch({cancelRefetch: false});
+    },
   };
 }

@@ -45,6 +45,16 @@ test('items are newest first, and events on their own soonest first', () => {
   expect(ids({category: 'events'})).toEqual(['timed', 'open']);
 });
 
+test.each([null, 'events'])(
+  'among equal dates the later record comes first, in category %s',
+  category => {
+    const twins = ['first', 'second'].map(id => ({...content[0], id}));
+    expect(
+      listContent(twins, {category, townId: null}, new Date('2027-01-10')),
+    ).toEqual([twins[1], twins[0]]);
+  },
+);
+
 test('a town filter keeps area-wide items', () => {
   expect(ids({townId: '061005'})).toEqual(['open', 'timed']);
 });

@@ -1,7 +1,7 @@
 import type {ContentCategory} from '../../types/feed';
 import {romeDate} from '../rome';
 import {compareText} from '../text';
-import type {CivicAlert, ContentItem} from './records';
+import type {CivicAlert, ContentItem, Feed} from './records';
 
 /** A record with no town concerns every town. */
 export function concerns(
@@ -11,11 +11,18 @@ export function concerns(
   return record.municipalityId === null || record.municipalityId === townId;
 }
 
-function isPastEvent(item: ContentItem, now: number, today: string): boolean {
+/** Looked up by a record's `municipalityId`. Null has no name. */
+export function townNames(feed?: Feed): Map<string | null, string> {
+  return new Map(feed?.municipalities.map(({id, name}) => [id, name]));
+}
+
+/** An event with no end lasts to the end of its day in Rome. */
+export function isPastEvent(item: ContentItem, now: Date): boolean {
   if (item.category !== 'events' || !item.startsAt) return false;
-  return item.endsAt
-    ? Date.parse(item.endsAt) <= now
-    : romeDate(Date.parse(item.startsAt)) < today;
+  const instant = now.getTime();
+  if (item.endsAt) return Date.parse(item.endsAt) <= instant;
+  const start = Date.parse(item.startsAt);
+  return start < instant && romeDate(start) < romeDate(instant);
 }
 
 /** Null stands for every category, or every town. */
@@ -24,20 +31,23 @@ export type ContentFilter = {
   townId: string | null;
 };
 
-/** Newest first; events on their own are soonest first. Past events are left out. */
+/**
+ * Newest first; events on their own are soonest first. Among equal dates the
+ * later record comes first. Past events are left out.
+ */
 export function listContent(
   items: ContentItem[],
   {category, townId}: ContentFilter,
   now: Date,
 ): ContentItem[] {
-  const today = romeDate(now.getTime());
   return items
     .filter(
       item =>
         (category === null || item.category === category) &&
         (townId === null || concerns(item, townId)) &&
-        !isPastEvent(item, now.getTime(), today),
+        !isPastEvent(item, now),
     )
+    .reverse()
     .sort((a, b) =>
       category === 'events'
         ? compareText(a.startsAt ?? '', b.startsAt ?? '')
@@ -45,14 +55,30 @@ export function listContent(
     );
 }
 
+/** The latest to begin comes first. */
 export function activeAlerts(
   alerts: CivicAlert[],
   townId: string | null,
   now: Date,
 ): CivicAlert[] {
   const iso = now.toISOString();
-  return alerts.filter(
-    alert =>
-      concerns(alert, townId) && alert.validFrom <= iso && iso < alert.validTo,
-  );
+  return alerts
+    .filter(
+      alert =>
+        concerns(alert, townId) &&
+        alert.validFrom <= iso &&
+        iso < alert.validTo,
+    )
+    .reverse()
+    .sort((a, b) => compareText(b.validFrom, a.validFrom));
+}
+
+export function hasBegunBetween(
+  alerts: CivicAlert[],
+  earlier: Date,
+  later: Date,
+): boolean {
+  const from = earlier.toISOString();
+  const to = later.toISOString();
+  return alerts.some(({validFrom}) => from < validFrom && validFrom <= to);
 }

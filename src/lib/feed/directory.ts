@@ -1,73 +1,62 @@
 import {CONTACT_CATEGORIES, type ContactCategory} from '../../types/feed';
-import type {Place} from '../../types/places';
-import {fold} from '../text';
 import {concerns} from './content';
-import type {Contact} from './records';
+import type {Contact, Feed} from './records';
 
 export const EMERGENCY_NUMBERS = ['112', '113', '115', '118'] as const;
+export type EmergencyNumber = (typeof EMERGENCY_NUMBERS)[number];
 
-export type DirectoryEntry = {contact: Contact; words: string};
-export type DirectorySection = {category: ContactCategory; data: Contact[]};
+export function isPinned(phone: string): phone is EmergencyNumber {
+  return (EMERGENCY_NUMBERS as readonly string[]).includes(phone);
+}
 
-/** The mapped hospitals that have a clear number, for a feed that lists none. */
-export function hospitalContacts(places: Place[], credit: string): Contact[] {
-  return places.flatMap(({id, kind, name, phone, address}) =>
-    kind === 'hospital' && name && phone
-      ? {
-          id,
-          municipalityId: null,
-          category: kind,
-          name,
-          phone,
-          notes: address,
-          sourceName: credit,
-        }
-      : [],
+/** `isWide` marks the numbers that belong to no one town. */
+export type DirectorySection = {
+  category: ContactCategory;
+  isWide: boolean;
+  data: Contact[];
+};
+
+/** A town's numbers and everyone's, and its group's hospitals if it has none. A null town means every town. */
+export function contactsFor(
+  {contacts, municipalities}: Feed,
+  townId: string | null,
+): Contact[] {
+  const group = municipalities.find(({id}) => id === townId)?.group;
+  const hasHospital = contacts.some(
+    ({category, municipalityId}) =>
+      municipalityId === townId && category === 'hospital',
+  );
+  const lenders = new Set<string | null>(
+    municipalities
+      .filter(town => !hasHospital && town.group === group)
+      .map(({id}) => id),
+  );
+  return contacts.filter(
+    contact =>
+      (townId === null ||
+        concerns(contact, townId) ||
+        (contact.category === 'hospital' &&
+          lenders.has(contact.municipalityId))) &&
+      !isPinned(contact.phone),
   );
 }
 
-/** Folds each contact once, so that a keystroke only compares. A town's own numbers come first. */
-export function indexContacts(
-  contacts: Contact[],
-  moreWords: (contact: Contact) => string,
-): DirectoryEntry[] {
-  const pinned: readonly string[] = EMERGENCY_NUMBERS;
-  return contacts
-    .filter(contact => !pinned.includes(contact.phone))
-    .sort((a, b) => Number(!a.municipalityId) - Number(!b.municipalityId))
-    .map(contact => ({
-      contact,
-      words: fold(
-        `${contact.name} ${contact.notes ?? ''} ${contact.phone} ${moreWords(contact)}`,
+/** The local numbers by category, then the wider ones. A category with neither is one empty section. */
+export function bySection(contacts: Contact[]): DirectorySection[] {
+  const sections = (isWide: boolean): DirectorySection[] =>
+    CONTACT_CATEGORIES.map(category => ({
+      category,
+      isWide,
+      data: contacts.filter(
+        contact =>
+          contact.category === category &&
+          (contact.municipalityId === null) === isWide,
       ),
     }));
-}
-
-function searchTerms(query: string): string[] {
-  return /^[\d\s+()./-]+$/.test(query)
-    ? [query.replace(/^\s*(\+|00)39|\D/g, '')]
-    : fold(query).split(/\s+/);
-}
-
-/** A null town means every town. */
-export function findContacts(
-  directory: DirectoryEntry[],
-  query: string,
-  townId: string | null,
-): Contact[] {
-  const terms = searchTerms(query);
-  return directory
-    .filter(
-      ({contact, words}) =>
-        (townId === null || concerns(contact, townId)) &&
-        terms.every(term => words.includes(term)),
-    )
-    .map(({contact}) => contact);
-}
-
-export function bySection(contacts: Contact[]): DirectorySection[] {
-  return CONTACT_CATEGORIES.map(category => ({
-    category,
-    data: contacts.filter(contact => contact.category === category),
-  }));
+  const wide = sections(true).filter(({data}) => data.length > 0);
+  const local = sections(false).filter(
+    ({category, data}) =>
+      data.length > 0 || !wide.some(section => section.category === category),
+  );
+  return [...local, ...wide];
 }

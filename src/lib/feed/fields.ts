@@ -9,14 +9,23 @@ type Field<Value> = v.GenericSchema<unknown, Value>;
 const MAX_LINE = 2000;
 const MAX_BODY = 100_000;
 
+function isBlank(value: unknown): boolean {
+  return typeof value === 'string' && value.trim() === '';
+}
+
+/** One step, not a pipe of six: nearly every field of every record comes through here. */
 function textUpTo(limit: number): Field<string> {
   return v.pipe(
     v.unknown(),
-    v.transform(value => (typeof value === 'number' ? String(value) : value)),
-    v.string('must be text'),
-    v.maxLength(limit, `is longer than ${limit} characters`),
-    v.trim(),
-    v.nonEmpty('is empty'),
+    v.rawTransform(({dataset: {value}, addIssue, NEVER}) => {
+      const given = typeof value === 'number' ? String(value) : value;
+      if (typeof given !== 'string') addIssue({message: 'must be text'});
+      else if (given.length > limit) {
+        addIssue({message: `is longer than ${limit} characters`});
+      } else if (isBlank(given)) addIssue({message: 'is empty'});
+      else return given.trim();
+      return NEVER;
+    }),
   );
 }
 
@@ -27,26 +36,18 @@ export const paragraphs: Field<string> = v.pipe(
   v.transform(text => text.replace(/\r\n?/g, '\n')),
 );
 
-/** Missing, null and blank all mean "none". */
-function blankAs<Value, Blank>(
-  blank: Blank,
-  field: Field<Value>,
-): Field<Value | Blank> {
-  const none = v.pipe(
-    v.unknown(),
-    v.transform(() => blank),
-  );
-  return v.lazy(value =>
-    value == null || (typeof value === 'string' && value.trim() === '')
-      ? none
-      : field,
-  );
-}
+const nothing = v.pipe(
+  v.unknown(),
+  v.transform(() => undefined),
+);
 
+/** Missing, null and blank all mean "none". */
 export function optional<Value>(
   field: Field<Value>,
 ): v.OptionalSchema<Field<Value | undefined>, undefined> {
-  return v.optional(blankAs(undefined, field));
+  return v.optional(
+    v.lazy(value => (value === null || isBlank(value) ? nothing : field)),
+  );
 }
 
 export function oneOf<const Option extends string>(
@@ -78,8 +79,12 @@ export const istatCode: Field<string> = v.pipe(
   v.transform(code => code.padStart(6, '0')),
 );
 
-/** It must be there even when null, so that a slip cannot send an alert to every town. */
-export const townOrAll = blankAs(null, istatCode);
+const blankTown = v.never('is blank: give a town’s id, or null for every town');
+
+/** Only null means every town, so that a slip cannot send one town's alert to all. */
+export const townOrAll: Field<string | null> = v.nullable(
+  v.lazy(value => (isBlank(value) ? blankTown : istatCode)),
+);
 
 export const degrees: Field<number> = v.pipe(
   line,

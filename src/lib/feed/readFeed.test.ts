@@ -49,7 +49,7 @@ test('spreadsheet spellings and unknown fields change nothing', () => {
       },
     ],
     contacts: [{...contact, notes: ' ', fax: '1'}],
-    content: [{...rest, Starts_At: startsAt, endsAt: null, municipalityId: ''}],
+    content: [{...rest, Starts_At: startsAt, endsAt: null}],
   });
   expect(readFeed(typed)).toEqual(readFeed(sampleFeed()));
 });
@@ -79,6 +79,9 @@ test.each<[Part, object, string]>([
   ['content', {sourceUrl: 'tel:112'}, 'sourceUrl'],
   ['content', {imageUrl: 'http://example.org/a.jpg'}, 'https://'],
   ['alerts', {validTo: '2027-01-05'}, 'is not after validFrom'],
+  ['alerts', {municipalityId: ''}, 'is blank'],
+  ['contacts', {municipalityId: ' '}, 'is blank'],
+  ['content', {municipalityId: ''}, 'is blank'],
   ['alerts', {municipalityId: undefined}, 'municipalityId is missing'],
 ])('%s with %j is named and skipped', (part, change, message) => {
   const bad = {...GOOD[part], id: 'bad', ...change};
@@ -98,6 +101,58 @@ test.each([
   const {feed, problems} = readFeed(json);
   expect(feed).toBeUndefined();
   expect(problems).not.toEqual([]);
+});
+
+describe('with a last good feed', () => {
+  const aversa = {...town, id: '061005', name: 'Aversa'};
+  const numbered = (...ids: string[]) => ids.map(id => ({...contact, id}));
+  const misspelt = (...ids: string[]) =>
+    numbered(...ids).map(({phone, ...rest}) => ({...rest, telefono: phone}));
+  const last = readFeed(
+    sampleFeed({
+      municipalities: [town, aversa],
+      contacts: [
+        ...numbered('a', 'b'),
+        {...contact, id: 'c', municipalityId: aversa.id},
+      ],
+    }),
+  ).feed;
+  const read = (changes: object) =>
+    readFeed(sampleFeed({municipalities: [town, aversa], ...changes}), last).feed;
+  const ids = (changes: object) => read(changes).contacts.map(({id}) => id);
+
+  test('a mostly faulty list loses nothing, and the other lists arrive', () => {
+    expect(read({contacts: misspelt('a', 'b', 'c'), alerts: []})).toEqual({
+      ...last,
+      alerts: [],
+    });
+  });
+
+  test('the good records of a mostly faulty list arrive too', () => {
+    const contacts = [...misspelt('a', 'b'), ...numbered('d')];
+    expect(ids({contacts})).toEqual(['a', 'b', 'c', 'd']);
+  });
+
+  test('a list that is half good, or empty, replaces the last one', () => {
+    expect(ids({contacts: [...misspelt('a'), ...numbered('b')]})).toEqual(['b']);
+    expect(ids({contacts: []})).toEqual([]);
+  });
+
+  test('what is kept leaves with its town', () => {
+    expect(ids({municipalities: [town], contacts: misspelt('a')})).toEqual([
+      'a',
+      'b',
+    ]);
+  });
+
+  test.each([{isAnchor: 'sì'}, {id: '06306O'}])(
+    'a town with %j keeps its record, and so its contacts',
+    slip => {
+      const feed = read({municipalities: [{...town, ...slip}, aversa]});
+      expect(feed.municipalities).toEqual(last.municipalities);
+      expect(feed.contacts).toMatchObject([{id: contact.id}]);
+    },
+  );
 });
 
 test('no JSON value crashes the reader, wherever it stands', () => {

@@ -1,131 +1,77 @@
 import * as v from 'valibot';
 
+import {isObject, knownFields} from './fieldNames';
 import {line} from './fields';
+import {isInArea, readList, type Identified} from './readList';
 import {
-  alertRules,
-  contactRules,
-  contentRules,
-  municipalityRules,
-  type Fault,
+  LIST_RULES,
   type Feed,
+  type ListName,
   type RecordRules,
 } from './records';
 
-export const MAX_FEED_BYTES = 10_000_000;
 export const MAX_RECORDS = 50_000;
 
-/** `feed` is missing when nothing usable is left; a bad record is only skipped. */
+/** `feed` is missing when nothing usable is left. */
 export type FeedReading = {feed?: Feed; problems: string[]};
 
-type Fields = Record<string, unknown>;
-type Identified = {id: string; municipalityId?: string | null};
+export const LISTS = Object.keys(LIST_RULES) as ListName[];
+export const PARTS = ['feedVersion', ...LISTS];
 
-const PARTS = [
-  'feedVersion',
-  'municipalities',
-  'contacts',
-  'content',
-  'alerts',
-];
+/** What decoding leaves in place of a byte that is not UTF-8. */
+export const BAD_BYTE = '\uFFFD';
 
-function isObject(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
+export function parseFeedText(text: string): unknown {
+  if (text.includes(BAD_BYTE)) throw new Error('The feed is not UTF-8');
+  return JSON.parse(text);
 }
 
-function plain(name: string): string {
-  return name.toLowerCase().replace(/[\s_-]/g, '');
+/** A list that is lost whole must not replace the one that residents have. */
+function listProblems(name: ListName, list: unknown): string[] {
+  if (!Array.isArray(list))
+    return [`${name} must be a list: write [] for none`];
+  return list.length > MAX_RECORDS
+    ? [`${name} has more than ${MAX_RECORDS} records`]
+    : [];
 }
 
-/** Picks the known fields, so that "StartsAt" or "starts_at" is not lost as an unknown one. */
-function knownFields(raw: Fields, names: string[]): Fields {
-  const fields: Fields = {};
-  for (const key of Object.keys(raw)) {
-    const name = names.includes(key)
-      ? key
-      : names.find(known => !(known in raw) && plain(known) === plain(key));
-    if (name) fields[name] = raw[key];
-  }
-  return fields;
-}
-
-function quote(value: unknown): string {
-  return typeof value === 'string' || typeof value === 'number'
-    ? `${JSON.stringify(String(value).slice(0, 60))} `
-    : '';
-}
-
-function readList<Item extends Identified>(
-  part: string,
-  list: unknown,
-  rules: RecordRules<Item>,
-  townIds: Set<string>,
-  problems: string[],
-): Item[] {
-  if (!Array.isArray(list)) {
-    problems.push(`${part} must be a list: write [] for none`);
-    return [];
-  }
-  const names = Object.keys(rules.schema.entries);
-  const items = new Map<string, Item>();
-
-  function faultsOf(item: Item): Fault[] {
-    const faults = rules.faults?.(item) ?? [];
-    if (items.has(item.id)) faults.push(['id', 'is a duplicate']);
-    if (item.municipalityId && !townIds.has(item.municipalityId)) {
-      faults.push(['municipalityId', 'is an unknown town']);
-    }
-    return faults;
-  }
-
-  list.forEach((raw: unknown, index) => {
-    if (!isObject(raw)) {
-      problems.push(`${part} #${index + 1}: is not a record`);
-      return;
-    }
-    const fields = knownFields(raw, names);
-    const result = v.safeParse(rules.schema, fields, {abortPipeEarly: true});
-    const faults = result.success
-      ? faultsOf(result.output)
-      : result.issues.map((issue): Fault => [
-          String(issue.path?.[0].key),
-          issue.message,
-        ]);
-    if (result.success && faults.length === 0) {
-      items.set(result.output.id, result.output);
-    }
-    for (const [name, message] of faults) {
-      problems.push(
-        `${part} ${quote(fields.id)}(#${index + 1}): ${name} ${quote(fields[name])}${message}`,
-      );
-    }
-  });
-  return [...items.values()];
-}
-
-/** The one reader of the feed format, for the app and the checker. It never throws. */
-export function readFeed(json: unknown): FeedReading {
+/**
+ * The one reader of the feed format, for the app and the checker. It never
+ * throws. A faulty record is skipped, but nothing that `last` held is removed
+ * from a list that is mostly faulty, nor from the towns if any is faulty.
+ */
+export function readFeed(json: unknown, last?: Feed): FeedReading {
   if (!isObject(json)) {
     return {problems: [`the feed must be an object with ${PARTS.join(', ')}`]};
   }
   const parts = knownFields(json, PARTS);
-  const oversized = PARTS.find(name => {
-    const list = parts[name];
-    return Array.isArray(list) && list.length > MAX_RECORDS;
-  });
-  if (oversized) {
-    return {problems: [`${oversized} has more than ${MAX_RECORDS} records`]};
-  }
-
-  const problems: string[] = [];
+  let problems = LISTS.flatMap(name => listProblems(name, parts[name]));
+  if (problems.length > 0) return {problems};
   const townIds = new Set<string>();
-  const read = <Item extends Identified>(
-    part: string,
+
+  function read<Item extends Identified>(
+    name: ListName,
     rules: RecordRules<Item>,
-  ): Item[] => readList(part, parts[part], rules, townIds, problems);
+    lastGood: Item[] = [],
+  ): Item[] {
+    const reading = readList(name, parts[name] as unknown[], rules, townIds);
+    const {good, faultyCount} = reading;
+    problems = problems.concat(reading.problems);
+    const tolerated = name === 'municipalities' ? 0 : good.length;
+    if (faultyCount <= tolerated) return good;
+    const ids = new Set(good.map(({id}) => id));
+    return lastGood
+      .filter(item => !ids.has(item.id) && isInArea(item, townIds))
+      .concat(good);
+  }
 
   const version = v.safeParse(line, parts.feedVersion);
   if (!version.success) problems.push('feedVersion is missing or is not text');
-  const municipalities = read('municipalities', municipalityRules);
+  const municipalities = read(
+    'municipalities',
+    LIST_RULES.municipalities,
+    last?.municipalities,
+  );
   if (municipalities.length === 0) {
     return {problems: [...problems, 'the feed has no usable town']};
   }
@@ -133,11 +79,16 @@ export function readFeed(json: unknown): FeedReading {
   const feed: Feed = {
     feedVersion: version.success ? version.output : '',
     municipalities,
-    contacts: read('contacts', contactRules),
-    content: read('content', contentRules),
-    alerts: read('alerts', alertRules),
+    contacts: read('contacts', LIST_RULES.contacts, last?.contacts),
+    content: read('content', LIST_RULES.content, last?.content),
+    alerts: read('alerts', LIST_RULES.alerts, last?.alerts),
   };
-  // A list that is lost whole must not replace the one that residents have.
-  const isWhole = PARTS.slice(1).every(name => Array.isArray(parts[name]));
-  return isWhole ? {feed, problems} : {problems};
+  return {feed, problems};
+}
+
+/** Like `readFeed`, but it throws if nothing usable is left. */
+export function usableFeed(json: unknown, last?: Feed): Feed {
+  const {feed, problems} = readFeed(json, last);
+  if (!feed) throw new Error(`Unusable feed: ${problems.at(-1)}`);
+  return feed;
 }

@@ -58,7 +58,7 @@ const municipalitySchema = v.object(
 );
 export type Municipality = v.InferOutput<typeof municipalitySchema>;
 
-export const municipalityRules: RecordRules<Municipality> = {
+const municipalityRules: RecordRules<Municipality> = {
   schema: municipalitySchema,
   faults: town => pointFaults(town, CAMPANIA, 'Campania'),
 };
@@ -77,7 +77,7 @@ const contactSchema = v.object(
 );
 export type Contact = v.InferOutput<typeof contactSchema>;
 
-export const contactRules: RecordRules<Contact> = {schema: contactSchema};
+const contactRules: RecordRules<Contact> = {schema: contactSchema};
 
 const contentSchema = v.object(
   {
@@ -102,7 +102,7 @@ const contentSchema = v.object(
 /** Its times, like an alert's, are UTC in `toISOString` form, so they sort as text. */
 export type ContentItem = v.InferOutput<typeof contentSchema>;
 
-export const contentRules: RecordRules<ContentItem> = {
+const contentRules: RecordRules<ContentItem> = {
   schema: contentSchema,
   faults: item => [...eventFaults(item), ...pointFaults(item, ITALY, 'Italy')],
 };
@@ -120,11 +120,19 @@ const alertSchema = v.object(
 );
 export type CivicAlert = v.InferOutput<typeof alertSchema>;
 
-export const alertRules: RecordRules<CivicAlert> = {
+const alertRules: RecordRules<CivicAlert> = {
   schema: alertSchema,
   faults: ({validFrom, validTo}) =>
     validTo <= validFrom ? [['validTo', 'is not after validFrom']] : [],
 };
+
+export const LIST_RULES = {
+  municipalities: municipalityRules,
+  contacts: contactRules,
+  content: contentRules,
+  alerts: alertRules,
+};
+export type ListName = keyof typeof LIST_RULES;
 
 export type Feed = {
   feedVersion: string;

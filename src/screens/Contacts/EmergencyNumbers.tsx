@@ -1,49 +1,55 @@
-import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {memo, type ReactElement} from 'react';
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {layout} from '../../components/layout';
 import {Tappable} from '../../components/Tappable';
 import {EMERGENCY_NUMBERS} from '../../lib/feed/directory';
 import {colors, radius, spacing} from '../../lib/theme';
+import {emergencyNames} from './names';
 import type {Calls} from './useCalls';
 
-const m = defineMessages({
-  112: {id: 'emergency.112', defaultMessage: 'Any emergency'},
-  113: {id: 'emergency.113', defaultMessage: 'Police'},
-  115: {id: 'emergency.115', defaultMessage: 'Fire brigade'},
-  118: {id: 'emergency.118', defaultMessage: 'Ambulance'},
-});
-
-export function EmergencyNumbers({calls}: {calls: Calls}): ReactElement {
+export const EmergencyNumbers = memo(function EmergencyNumbers({
+  controlFor,
+}: Pick<Calls, 'controlFor'>): ReactElement {
   const {formatMessage: t} = useIntl();
   return (
-    <View style={layout.wrap}>
-      {EMERGENCY_NUMBERS.map(phone => (
-        <Tappable
-          key={phone}
-          style={styles.tile}
-          {...calls.controlFor({name: t(m[phone]), phone})}>
-          <AppText variant="title" role="none">
-            {phone}
-          </AppText>
-          <AppText variant="small" color={colors.navy} style={layout.centred}>
-            {t(m[phone])}
-          </AppText>
-        </Tappable>
-      ))}
+    <View style={styles.row}>
+      {EMERGENCY_NUMBERS.map(phone => {
+        const name = t(emergencyNames[phone]);
+        return (
+          <Tappable
+            key={phone}
+            style={styles.tile}
+            {...controlFor({name, phone})}>
+            <AppText variant="title" role="none">
+              {phone}
+            </AppText>
+            {/* Four must fit across 320 dp, so only the number grows with the text size. */}
+            <AppText maxFontSizeMultiplier={1} style={styles.name}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   tile: {
-    flexGrow: 1,
-    minWidth: '45%',
+    flex: 1,
     alignItems: 'center',
-    padding: spacing.s,
+    paddingVertical: spacing.xs,
     borderRadius: radius.box,
     backgroundColor: colors.paleBlue,
   },
+  name: {fontSize: 13, lineHeight: 15, textAlign: 'center', color: colors.navy},
 });

@@ -3,21 +3,21 @@ import {defineMessages, useIntl} from 'react-intl';
 import {SectionList, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {FeedStatus} from '../../components/FeedStatus';
+import {FleetingButton} from '../../components/FleetingButton';
 import {layout} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
 import {TextField} from '../../components/TextField';
 import {TownFilter} from '../../components/TownFilter';
 import {useFeed, useHomeTown} from '../../hooks/queries/feed';
-import {commonPhrases} from '../../i18n/common';
-import {bySection, findContacts} from '../../lib/feed/directory';
-import {displayPhone} from '../../lib/phone';
-import {colors, spacing} from '../../lib/theme';
+import type {DirectorySection} from '../../lib/feed/directory';
+import type {Contact} from '../../lib/feed/records';
+import {spacing} from '../../lib/theme';
+import {AboveKeyboard} from './AboveKeyboard';
+import {ContactRow} from './ContactRow';
 import {EmergencyNumbers} from './EmergencyNumbers';
+import {sectionNames} from './names';
 import {useCalls} from './useCalls';
-import {sectionNames, useDirectory} from './useDirectory';
+import {useDirectory} from './useDirectory';
 
 const m = defineMessages({
   search: {id: 'contacts.search', defaultMessage: 'Search'},
@@ -29,45 +29,62 @@ const m = defineMessages({
     id: 'contacts.noMatch',
     defaultMessage: 'No contact matches your search.',
   },
-  elsewhere: {
-    id: 'contacts.elsewhere',
-    defaultMessage: 'Show matches in other towns',
+  everywhere: {id: 'contacts.everywhere', defaultMessage: 'Search all towns'},
+});
+
+const phrases = defineMessages<{wide: {section: string}}>({
+  wide: {
+    id: 'contacts.wide',
+    defaultMessage: '{section}: regional and national',
   },
 });
+
+/** The results of a search have no category, and so no heading. */
+type Section = Partial<DirectorySection>;
+
+function Heading({category, isWide, data}: Section): ReactElement | null {
+  const {formatMessage: t} = useIntl();
+  if (!category) return null;
+  const section = t(sectionNames[category]);
+  return (
+    <View style={styles.block}>
+      <AppText variant="heading">
+        {isWide ? t(phrases.wide, {section}) : section}
+      </AppText>
+      {data?.length === 0 && <AppText variant="small">{t(m.noNumber)}</AppText>}
+    </View>
+  );
+}
+
+/** Starts at the home town, and goes back to it whenever that changes. */
+function useTownChoice(): [string | null, (id: string | null) => void] {
+  const homeId = useHomeTown()?.id ?? null;
+  const [choice, setChoice] = useState({id: homeId, homeId});
+  if (choice.homeId !== homeId) setChoice({id: homeId, homeId});
+  return [choice.id, id => setChoice({id, homeId})];
+}
 
 export function Contacts(): ReactElement {
   const {formatMessage: t} = useIntl();
   const {feed} = useFeed();
-  const directory = useDirectory();
-  const calls = useCalls();
-  const homeId = useHomeTown()?.id ?? null;
+  const {controlFor, sheet} = useCalls();
+  const [townId, chooseTown] = useTownChoice();
   const [query, setQuery] = useState('');
-  const [choice, setChoice] = useState<{
-    id: string | null;
-    homeId: string | null;
-  }>();
-  // A new home town takes the filter with it.
-  const townId = choice?.homeId === homeId ? choice.id : homeId;
-  const choose = (id: string | null): void => setChoice({id, homeId});
-  const isSearching = query.trim() !== '';
-  const found = findContacts(directory, query, townId);
-  const sections = bySection(found).filter(
-    ({data}) => feed && (data.length > 0 || !isSearching),
-  );
+  const {sections, search} = useDirectory(feed, townId);
+  const found = query.trim() === '' ? undefined : search(query);
 
   return (
-    <>
-      <SectionList
-        sections={sections}
+    <AboveKeyboard>
+      <EmergencyNumbers controlFor={controlFor} />
+      <SectionList<Contact, Section>
+        sections={found ? [{data: found}] : sections}
         windowSize={3}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={layout.padded}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <EmergencyNumbers calls={calls} />
-            <FeedStatus />
             {feed && (
               <TextField
                 label={t(m.search)}
@@ -77,45 +94,40 @@ export function Contacts(): ReactElement {
                 returnKeyType="search"
               />
             )}
-            {feed && <TownFilter townId={townId} onChange={choose} />}
-            {isSearching && found.length === 0 && (
-              <EmptyState icon="search-off" text={t(m.noMatch)}>
-                {findContacts(directory, query, null).length > 0 && (
-                  <Button label={m.elsewhere} onPress={() => choose(null)} />
-                )}
-              </EmptyState>
+            {/* With the keyboard up, the little room left is for the results. */}
+            {feed && !found && (
+              <TownFilter townId={townId} onChange={chooseTown} />
             )}
+            {!found && <FeedStatus />}
           </View>
         }
-        renderSectionHeader={({section}) => (
-          <View style={styles.section}>
-            <AppText variant="heading">
-              {t(sectionNames[section.category])}
-            </AppText>
-            {section.data.length === 0 && (
-              <AppText variant="small">{t(m.noNumber)}</AppText>
-            )}
-          </View>
+        ListFooterComponent={
+          found && (
+            <View style={styles.block}>
+              {found.length === 0 && <AppText>{t(m.noMatch)}</AppText>}
+              {townId !== null && (
+                <FleetingButton
+                  look="outlined"
+                  label={m.everywhere}
+                  onPress={() => chooseTown(null)}
+                />
+              )}
+            </View>
+          )
+        }
+        renderSectionHeader={({section: {category, isWide, data}}) => (
+          <Heading category={category} isWide={isWide} data={data} />
         )}
         renderItem={({item}) => (
-          <ListRow
-            icon="phone"
-            tint={colors.blue}
-            title={item.name}
-            details={[
-              displayPhone(item.phone),
-              item.notes,
-              t(commonPhrases.source, {name: item.sourceName}),
-            ]}
-            {...calls.controlFor(item)}
-          />
+          <ContactRow contact={item} controlFor={controlFor} />
         )}
       />
-      {calls.sheet}
-    </>
+      {sheet}
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {paddingTop: spacing.page, gap: spacing.xs},
+  list: {padding: spacing.page, paddingTop: spacing.s},
+  block: {paddingTop: spacing.l, gap: spacing.xs},
 });

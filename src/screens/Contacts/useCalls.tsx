@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {Button} from '../../components/Button';
@@ -27,8 +27,8 @@ export function useCalls(): Calls {
   const {device} = useServices();
   const {copy, share} = useHandOff();
   const [shown, setShown] = useState<Callee>();
-  return {
-    controlFor: callee => ({
+  const controlFor = useCallback<Calls['controlFor']>(
+    callee => ({
       async onPress() {
         if (!(await device.dial(callee.phone))) setShown(callee);
       },
@@ -36,6 +36,10 @@ export function useCalls(): Calls {
       accessibilityActions: [{name: 'longpress', label: t(m.more)}],
       onAccessibilityAction: () => setShown(callee),
     }),
+    [device, t],
+  );
+  return {
+    controlFor,
     sheet: shown && (
       <Sheet
         icon="phone"

@@ -1,48 +1,60 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl, type IntlShape} from 'react-intl';
 
-import {useFeed} from '../../hooks/queries/feed';
-import {usePlaces} from '../../hooks/queries/places';
-import {common} from '../../i18n/common';
 import {
-  hospitalContacts,
+  findContacts,
   indexContacts,
-  type DirectoryEntry,
+  type SearchEntry,
+} from '../../lib/feed/contactSearch';
+import {townNames} from '../../lib/feed/content';
+import {
+  bySection,
+  contactsFor,
+  EMERGENCY_NUMBERS,
+  type DirectorySection,
 } from '../../lib/feed/directory';
+import type {Contact, Feed} from '../../lib/feed/records';
 import {CONTACT_CATEGORIES} from '../../types/feed';
+import {emergencyNames, sectionNames} from './names';
 
-export const sectionNames = defineMessages({
-  emergency: {id: 'contacts.emergency', defaultMessage: 'Emergency'},
-  waste: {id: 'contacts.waste', defaultMessage: 'Waste'},
-  municipality: {id: 'contacts.municipality', defaultMessage: 'Municipality'},
-  hospital: {id: 'contacts.hospital', defaultMessage: 'Hospital'},
-});
+type Directory = {
+  sections: DirectorySection[];
+  /** The pinned numbers come first, then the rest as the sections have them. */
+  search: (query: string) => Contact[];
+};
 
-/** The feed's contacts, with the map's hospitals for as long as the feed lists none. */
-export function useDirectory(): DirectoryEntry[] {
-  const {formatMessage: t} = useIntl();
-  const {feed} = useFeed();
-  const lacksHospitals = !feed?.contacts.some(
-    ({category}) => category === 'hospital',
+function searchIndex(
+  {formatMessage: t}: IntlShape,
+  feed: Feed,
+  sections: DirectorySection[],
+): SearchEntry[] {
+  const pinned = EMERGENCY_NUMBERS.map((phone): Contact => ({
+    id: `pinned:${phone}`,
+    municipalityId: null,
+    category: 'emergency',
+    name: t(emergencyNames[phone]),
+    phone,
+    sourceName: '',
+  }));
+  const towns = townNames(feed);
+  const labels = new Map(
+    CONTACT_CATEGORIES.map(category => [category, t(sectionNames[category])]),
   );
-  const {places} = usePlaces(useIsFocused() && lacksHospitals);
+  return indexContacts(
+    [...pinned, ...sections.flatMap(({data}) => data)],
+    ({category, municipalityId}) =>
+      `${labels.get(category)} ${towns.get(municipalityId) ?? ''}`,
+  );
+}
 
+export function useDirectory(
+  feed: Feed | undefined,
+  townId: string | null,
+): Directory {
+  const intl = useIntl();
   return useMemo(() => {
-    const mapped =
-      lacksHospitals && places
-        ? hospitalContacts(places, t(common.osmCredit))
-        : [];
-    const towns = new Map<string | null, string>(
-      feed?.municipalities.map(({id, name}) => [id, name]),
-    );
-    const sections = new Map(
-      CONTACT_CATEGORIES.map(category => [category, t(sectionNames[category])]),
-    );
-    return indexContacts(
-      [...(feed?.contacts ?? []), ...mapped],
-      ({category, municipalityId}) =>
-        `${sections.get(category)} ${towns.get(municipalityId) ?? ''}`,
-    );
-  }, [feed, lacksHospitals, places, t]);
+    const sections = feed ? bySection(contactsFor(feed, townId)) : [];
+    const index = feed ? searchIndex(intl, feed, sections) : [];
+    return {sections, search: query => findContacts(index, query)};
+  }, [feed, intl, townId]);
 }

@@ -11,8 +11,10 @@ import {Page} from '../../components/Page';
 import {StarButton} from '../../components/StarButton';
 import {useFeed} from '../../hooks/queries/feed';
 import {useHandOff} from '../../hooks/useHandOff';
+import {useServices} from '../../hooks/useRuntime';
 import {common, commonPhrases} from '../../i18n/common';
-import {contentWhen} from '../../i18n/content';
+import {contentSubject, contentWhen} from '../../i18n/content';
+import {townNames} from '../../lib/feed/content';
 import type {StackProps} from '../../types/routes';
 import {Unavailable} from '../Unavailable';
 import {FeedImage} from './FeedImage';
@@ -28,6 +30,7 @@ export function ContentDetail({
   const intl = useIntl();
   const {share} = useHandOff();
   const {feed} = useFeed();
+  const {isBuiltIn} = useServices().feed;
   const [isImageBroken, setIsImageBroken] = useState(false);
   const item = feed?.content.find(({id}) => id === route.params.id);
   const title = item?.title ?? route.params.title;
@@ -48,6 +51,8 @@ export function ContentDetail({
   if (!item) return <Unavailable route={{params: target}} />;
 
   const {lat, lon} = item;
+  const town = townNames(feed).get(item.municipalityId);
+  const when = contentWhen(intl, item, isBuiltIn);
   return (
     <Page>
       {item.imageUrl && !isImageBroken ? (
@@ -55,7 +60,8 @@ export function ContentDetail({
       ) : null}
       <AppText variant="title">{title}</AppText>
       <View>
-        <AppText variant="strong">{contentWhen(intl, item)}</AppText>
+        <AppText variant="small">{contentSubject(intl, item, town)}</AppText>
+        {when ? <AppText variant="strong">{when}</AppText> : null}
         {item.place ? <AppText variant="small">{item.place}</AppText> : null}
       </View>
       <AppText selectable>{item.body}</AppText>

@@ -1,11 +1,19 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {RefreshControl} from 'react-native';
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {RefreshControl, type ScrollView} from 'react-native';
 
 import {Page} from '../../components/Page';
 
-type Props = {onRefresh: () => Promise<unknown>; children: ReactNode};
+export type RefreshablePageProps = {
+  ref: Ref<ScrollView>;
+  onRefresh: () => Promise<unknown>;
+  children: ReactNode;
+};
 
-export function RefreshablePage({onRefresh, children}: Props): ReactElement {
+export function RefreshablePage({
+  ref,
+  onRefresh,
+  children,
+}: RefreshablePageProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   function refresh(): void {
     setIsRefreshing(true);
@@ -13,6 +21,7 @@ export function RefreshablePage({onRefresh, children}: Props): ReactElement {
   }
   return (
     <Page
+      ref={ref}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
       }>

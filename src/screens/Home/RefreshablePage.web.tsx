@@ -1,19 +1,22 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {Button} from '../../components/Button';
 import {Page} from '../../components/Page';
+import type {RefreshablePageProps} from './RefreshablePage';
 
 const m = defineMessages({
   refresh: {id: 'page.refresh', defaultMessage: 'Refresh'},
 });
 
-type Props = {onRefresh: () => Promise<unknown>; children: ReactNode};
-
 /** A browser has no pull to refresh. */
-export function RefreshablePage({onRefresh, children}: Props): ReactElement {
+export function RefreshablePage({
+  ref,
+  onRefresh,
+  children,
+}: RefreshablePageProps): ReactElement {
   return (
-    <Page>
+    <Page ref={ref}>
       {children}
       <Button
         look="outlined"

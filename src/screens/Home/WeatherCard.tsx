@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -25,6 +25,7 @@ const m = defineMessages({
     id: 'weather.unavailable',
     defaultMessage: 'Weather unavailable',
   },
+  oneHour: {id: 'weather.oneHour', defaultMessage: 'Updated 1 h ago'},
   credit: {
     id: 'weather.credit',
     defaultMessage: 'Weather data by Open-Meteo.com',
@@ -36,7 +37,10 @@ const phrases = defineMessages<{title: {town: string}; age: {hours: number}}>({
   age: {id: 'weather.age', defaultMessage: 'Updated {hours} h ago'},
 });
 
-export function WeatherCard({town}: {town: Municipality}): ReactElement {
+/** The town's fields are its props, so a new feed with the same town does not draw it again. */
+export const WeatherCard = memo(function WeatherCard(
+  town: Municipality,
+): ReactElement {
   const intl = useIntl();
   const {formatMessage: t} = intl;
   const {days, hoursOld, isLoading, retry} = useWeather(town);
@@ -67,7 +71,9 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
         <>
           {hoursOld > 0 && (
             <AppText variant="small">
-              {t(phrases.age, {hours: hoursOld})}
+              {hoursOld === 1
+                ? t(m.oneHour)
+                : t(phrases.age, {hours: hoursOld})}
             </AppText>
           )}
           <ExternalLink label={t(m.credit)} url={CREDIT_LINKS.openMeteo} />
@@ -82,4 +88,4 @@ export function WeatherCard({town}: {town: Municipality}): ReactElement {
       )}
     </View>
   );
-}
+});

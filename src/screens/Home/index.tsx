@@ -1,39 +1,36 @@
-import {useQueryClient} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useCallback, useRef, type ReactElement} from 'react';
+import {View, type ScrollView} from 'react-native';
 
 import {AfterFirstPaint} from '../../components/AfterFirstPaint';
+import {layout} from '../../components/layout';
 import {
   RECORD_NAMES,
   UnreadableNotice,
 } from '../../components/UnreadableNotice';
-import {QUERY_KEYS} from '../../stores/cachedQuery';
+import {useRefresh} from '../../hooks/queries/refresh';
 import {CollectionCard} from './CollectionCard';
 import {LocalNews} from './LocalNews';
 import {RefreshablePage} from './RefreshablePage';
 
 export function Home(): ReactElement {
-  const queryClient = useQueryClient();
-  const refresh = (): Promise<unknown> =>
-    Promise.all([
-      queryClient.refetchQueries(
-        {queryKey: [QUERY_KEYS.feed]},
-        {cancelRefetch: false},
-      ),
-      queryClient.refetchQueries({
-        queryKey: [QUERY_KEYS.weather],
-        type: 'active',
-        stale: true,
-      }),
-    ]);
+  const refresh = useRefresh();
+  const page = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const scrollTo = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) => page.current?.scrollTo({y}));
+  }, []);
   return (
-    <RefreshablePage onRefresh={refresh}>
-      <CollectionCard />
-      <AfterFirstPaint>
-        {RECORD_NAMES.map(name => (
-          <UnreadableNotice key={name} name={name} />
-        ))}
-        <LocalNews />
-      </AfterFirstPaint>
+    <RefreshablePage ref={page} onRefresh={refresh}>
+      <View ref={content} collapsable={false} style={layout.looseStack}>
+        <CollectionCard />
+        <AfterFirstPaint>
+          {RECORD_NAMES.map(name => (
+            <UnreadableNotice key={name} name={name} />
+          ))}
+          <LocalNews scrollTo={scrollTo} />
+        </AfterFirstPaint>
+      </View>
     </RefreshablePage>
   );
 }

@@ -34,10 +34,10 @@ const SKIES: [codes: number[], MessageDescriptor, IconName][] = [
 ];
 
 /** A WMO weather code in words and an icon. */
-export function skyOf(code: number): {
+export function skyOf(code: number | null): {
   name: MessageDescriptor;
   icon: IconName;
 } {
-  const sky = SKIES.find(([codes]) => codes.includes(code));
+  const sky = SKIES.find(([codes]) => codes.some(known => known === code));
   return {name: sky?.[1] ?? m.unknown, icon: sky?.[2] ?? 'help-outline'};
 }

@@ -31,7 +31,7 @@ export const feedWith = (changes: object = {}) =>
     ...changes,
   });
 
-const fresh = (): Record<string, object | undefined> => ({
+const fresh = (): Record<string, object | number | undefined> => ({
   'feed.test': feedWith(),
   'overpass.test': {
     elements: [
@@ -62,18 +62,28 @@ const fresh = (): Record<string, object | undefined> => ({
   },
 });
 
-/** The JSON that each host answers with. A host with none is down. */
+/** The JSON, or the error status, that each host answers with. A host with none is down. */
 export const replies = fresh();
-export const resetReplies = () => Object.assign(replies, fresh());
+/** The host of each request so far. */
+export const requests: string[] = [];
+
+export function resetReplies() {
+  Object.assign(replies, fresh());
+  requests.length = 0;
+}
 
 /** In place of `fetch`: nothing leaves the process. */
 export async function answer(url: string) {
-  const json = replies[url.split('/')[2] ?? ''];
-  if (!phone.isOnline || !json) throw new TypeError('Network request failed');
-  const chunks = [new TextEncoder().encode(JSON.stringify(json))];
+  const host = url.split('/')[2] ?? '';
+  const reply = replies[host];
+  requests.push(host);
+  if (!phone.isOnline || !reply) throw new TypeError('Network request failed');
+  const status = typeof reply === 'number' ? reply : 200;
   return {
-    ok: true,
-    status: 200,
-    body: {getReader: () => ({read: async () => ({value: chunks.shift()})})},
+    url,
+    status,
+    ok: status === 200,
+    headers: new Map(),
+    text: async () => JSON.stringify(reply),
   };
 }
