@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import {PLACES_URL} from './support/addresses';
 import {expect, test} from './support/app';
@@ -30,6 +30,18 @@ const serveTallPlace = (page: Page) =>
       headers: {'Access-Control-Allow-Origin': '*'},
     }),
   );
+
+/** The unluckiest double tap: the second lands on `next`, wherever this layout puts it. */
+async function tapThenAt(first: Locator, next: Locator) {
+  const page = first.page();
+  await first.click({trial: true});
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await first.click({force: true});
+  for (let frame = 0; frame < 9; frame++) await page.clock.runFor(50);
+  await expect(next).toBeInViewport({ratio: 0.5});
+  await next.click({force: true});
+  await page.clock.resume();
+}
 
 /** Waits until the sheet has slid in, without the scrolling that a click would do. */
 async function expectSheet(page: Page, action: string | RegExp) {
@@ -128,7 +140,7 @@ for (const viewport of [
     }) => {
       await app.start();
       await app.openFromMore('Settings and About');
-      await app.doubleTap(app.button('Delete all my data'));
+      await tapThenAt(app.button('Delete all my data'), app.button(/Delete$/));
       await expectSheet(page, /Delete$/);
       await app.doubleTap(app.button(/Delete$/));
       await expect(app.button('Continue')).toBeVisible();
@@ -144,6 +156,8 @@ for (const viewport of [
         await app.doubleTap(app.button('Close'));
         await expect(page.getByRole('dialog')).toBeHidden();
       }
+      await tapThenAt(app.button(HOSPITAL), app.button('Directions'));
+      await expectSheet(page, 'Directions');
       expect(await app.outbox('opened')).toEqual([]);
     });
 
@@ -155,7 +169,7 @@ for (const viewport of [
       await app.openTab('Waste');
       await app.button('Tuesday: Other').click();
       await page.getByLabel('What is collected?').fill('Nappies');
-      await app.doubleTap(app.button(/^Add$/));
+      await tapThenAt(app.button(/^Add$/), app.tile('Tuesday: Paper'));
       await expect(app.tile('Tuesday: Nappies')).toBeChecked();
       await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(1);
     });
