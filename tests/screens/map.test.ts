@@ -102,6 +102,8 @@ describe('the pins', () => {
       await tap('Hospitals', 'checkbox');
       expect(paintedPins()).toEqual(pins);
     }
+    await tap('Town halls', 'checkbox');
+    expect(paintedPins()).toEqual([]);
   });
 
   test('go too if they arrived while the location prompt had the app paused', async () => {

@@ -15,6 +15,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {openURL} from 'expo-linking';
 
 import {item} from '../services/sampleFeed';
+import {disk} from '../storage/disk';
 import {phone} from './support/phone';
 
 const press = (name: string, role = 'button') =>
@@ -79,6 +80,16 @@ test('the question about the town can be left unanswered', async () => {
   await openTab('More');
   expectNoText('Aversa');
   expectText('Favourites');
+});
+
+test('the town is not asked for while the settings cannot be read', async () => {
+  await moveIn();
+  for (const {values} of disk.files.values()) {
+    if (values.has('settings')) values.set('settings', '{');
+  }
+  await restart();
+  expectText('Your settings could not be read');
+  expectNoText('Aversa');
 });
 
 test('the Waste tab has a badge while edits are unsaved', async () => {
