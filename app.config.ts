@@ -140,6 +140,7 @@ export default function appConfig(): ExpoConfig {
         {
           fonts: [
             './node_modules/@expo-google-fonts/rubik/500Medium/Rubik_500Medium.ttf',
+            './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf',
           ],
         },
       ],

@@ -1,7 +1,9 @@
 import {useEffect, useState, type ReactNode} from 'react';
 
+type Props = {children: ReactNode; placeholder?: ReactNode};
+
 /** Keeps its children, and the caches they read, out of the first frame. */
-export function AfterFirstPaint({children}: {children: ReactNode}): ReactNode {
+export function AfterFirstPaint({children, placeholder}: Props): ReactNode {
   const [isPainted, setIsPainted] = useState(false);
   useEffect(() => {
     let frame = requestAnimationFrame(() => {
@@ -9,5 +11,5 @@ export function AfterFirstPaint({children}: {children: ReactNode}): ReactNode {
     });
     return () => cancelAnimationFrame(frame);
   }, []);
-  return isPainted ? children : null;
+  return isPainted ? children : placeholder;
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
 import {colors} from '../lib/theme';
-import {TITLE_FONT} from './titleFont';
+import {TITLE_FONT} from './fonts';
 
 type Props = TextProps & {variant?: keyof typeof styles; color?: string};
 

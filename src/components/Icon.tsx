@@ -1,13 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 
 import {colors} from '../lib/theme';
 import type {ContentCategory} from '../types/feed';
 import type {PlaceKind} from '../types/places';
 import type {WasteType} from '../types/waste';
+import {ICON_FONT} from './fonts';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 export const icons: Record<WasteType | PlaceKind | ContentCategory, IconName> =
   {
@@ -29,22 +30,44 @@ export const icons: Record<WasteType | PlaceKind | ContentCategory, IconName> =
 
 type Props = {name: IconName; size?: number; color?: string; ground?: string};
 
-/** Decorative: the words beside it carry the meaning. It holds its place while the font loads. */
+/**
+ * Decorative: the words beside it carry the meaning. It is one piece of text in
+ * the embedded font, where the library's component loads the font at each launch.
+ */
 export function Icon({
   name,
   size = 24,
   color = colors.muted,
   ground,
 }: Props): ReactElement {
+  const side = ground ? size + 6 : size;
   return (
-    <View
+    <Text
       aria-hidden
-      style={
-        ground
-          ? {padding: 3, borderRadius: 6, backgroundColor: ground}
-          : {width: size, height: size}
-      }>
-      <MaterialIcons name={name} size={size} color={color} />
-    </View>
+      allowFontScaling={false}
+      style={[
+        styles.icon,
+        ground && styles.grounded,
+        {
+          color,
+          backgroundColor: ground,
+          fontSize: size,
+          lineHeight: side,
+          width: side,
+          height: side,
+        },
+      ]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: {
+    fontFamily: ICON_FONT,
+    textAlign: 'center',
+    includeFontPadding: false,
+    flexShrink: 0,
+  },
+  grounded: {borderRadius: 6, overflow: 'hidden'},
+});

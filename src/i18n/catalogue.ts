@@ -1,20 +1,35 @@
-import {createIntl, type IntlShape} from 'react-intl';
+import {
+  createIntl,
+  ReactIntlErrorCode,
+  type IntlShape,
+  type MessageFormatElement,
+} from 'react-intl';
 
-import italian from '../../messages/it.json';
+import catalogue from '../../messages/it.json';
 
 /** British, for day-first dates. */
 const ENGLISH = 'en-GB';
 
-/** English needs no catalogue: it is each message's `defaultMessage`. */
+/** Plain text is handed over as already parsed, which spares it the ICU machinery at every use. */
+function prepare(message: string): string | MessageFormatElement[] {
+  return message.includes('{') ? message : [{type: 0, value: message}];
+}
+
 export function intlFor(language: string | null): IntlShape {
-  const isItalian = language === 'it';
+  const column = language === 'it' ? 'it' : 'en';
+  const messages = Object.entries(catalogue).map(([id, texts]) => [
+    id,
+    prepare(texts[column]),
+  ]);
   return createIntl({
-    locale: isItalian ? 'it' : ENGLISH,
-    defaultLocale: ENGLISH,
-    messages: isItalian
-      ? Object.fromEntries(
-          Object.entries(italian).map(([id, {it}]) => [id, it]),
-        )
-      : {},
+    // Given a `locale`, the library has the system list all that it supports, which
+    // is a third of start-up. Given none, it complains and takes the default.
+    locale: '',
+    defaultLocale: column === 'it' ? 'it' : ENGLISH,
+    messages: Object.fromEntries(messages),
+    onError(error) {
+      if (error.code !== ReactIntlErrorCode.INVALID_CONFIG)
+        console.error(error);
+    },
   });
 }

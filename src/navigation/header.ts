@@ -1,4 +1,4 @@
-import {TITLE_FONT} from '../components/titleFont';
+import {TITLE_FONT} from '../components/fonts';
 import {colors} from '../lib/theme';
 
 export const HEADER = {

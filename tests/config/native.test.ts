@@ -178,6 +178,7 @@ describe('the generated production projects', () => {
   test('Android has the maps key, the font, a light theme and an Italian name', () => {
     expect(android('AndroidManifest.xml')).toContain(MAPS_KEY);
     expect(android('assets/fonts/Rubik_500Medium.ttf')).not.toBe('');
+    expect(android('assets/fonts/MaterialIcons.ttf')).not.toBe('');
     expect(android('res/values/styles.xml')).toContain(
       'name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar"',
     );

@@ -9,7 +9,6 @@ import {IS_ANDROID} from './phone/alarms';
 import {fortnightly, planOf} from './plans';
 
 jest.mock('@react-navigation/native', () => ({useIsFocused: () => true}));
-jest.mock('@expo/vector-icons/MaterialIcons', () => () => null);
 
 const WEEKLY = planOf({thu: ['glass']});
 const DATED = planOf({thu: [['glass', fortnightly('2027-01-07')]]});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -47,22 +47,43 @@ const m = defineMessages({
   },
 });
 
+// These two alone follow the editor's changes, so that a tick there does not redraw the week.
+
+function UnsavedBanner(): ReactNode {
+  const {formatMessage: t} = useIntl();
+  const {navigate} = useNavigation();
+  return (
+    useHasUnsavedEdits() && (
+      <Banner icon="edit" title={t(wasteMessages.unsaved)}>
+        <Button label={m.resume} onPress={() => navigate('WasteEditor')} />
+      </Banner>
+    )
+  );
+}
+
+function TestRow(): ReactNode {
+  const {formatMessage: t} = useIntl();
+  const {sendTest} = useReminders();
+  const {show} = useToast();
+  const send = async (): Promise<void> =>
+    show((await sendTest()) ? m.testSent : m.testBlocked);
+  return (
+    !useHasUnsavedEdits() && (
+      <ListRow icon="notifications-active" title={t(m.test)} onPress={send} />
+    )
+  );
+}
+
 export function Overview({outlook}: {outlook: Outlook}): ReactElement {
   const {formatMessage: t} = useIntl();
   const {navigate} = useNavigation();
   const calendar = useCalendar();
   const reminders = useReminders();
   const problem = useReminderProblem();
-  const isUnsaved = useHasUnsavedEdits();
   const {helpTopics} = useServices().device;
   const page = useCardInView();
-  const toast = useToast();
   const isAnswered = calendar.leaflet !== 'unknown';
   const isWorking = calendar.enabled && !problem;
-
-  async function sendTest(): Promise<void> {
-    toast.show((await reminders.sendTest()) ? m.testSent : m.testBlocked);
-  }
 
   return (
     <Page ref={page} contentContainerStyle={styles.page}>
@@ -71,11 +92,7 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
       {/* One thing at a time: the permission, this question, then the help. */}
       {!isAnswered && problem !== 'neverAsked' && <LeafletQuestion />}
       <HelpOffer />
-      {isUnsaved && (
-        <Banner icon="edit" title={t(wasteMessages.unsaved)}>
-          <Button label={m.resume} onPress={() => navigate('WasteEditor')} />
-        </Banner>
-      )}
+      <UnsavedBanner />
       <View>
         <View style={[layout.wrap, styles.heading]}>
           <AppText variant="heading" style={layout.shrink}>
@@ -118,13 +135,7 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
           title={t(wasteMessages.help)}
           onPress={() => navigate('ReminderHelp')}
         />
-        {isWorking && !isUnsaved && (
-          <ListRow
-            icon="notifications-active"
-            title={t(m.test)}
-            onPress={sendTest}
-          />
-        )}
+        {isWorking && <TestRow />}
       </View>
     </Page>
   );
