@@ -1,5 +1,5 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text} from 'react-native';
 
 import {colors} from '../lib/theme';
@@ -34,7 +34,7 @@ type Props = {name: IconName; size?: number; color?: string; ground?: string};
  * Decorative: the words beside it carry the meaning. It is one piece of text in
  * the embedded font, where the library's component loads the font at each launch.
  */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = colors.muted,
@@ -60,7 +60,7 @@ export function Icon({
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: {

@@ -1,14 +1,16 @@
 import {
   BottomTabBar,
+  type BottomTabBarButtonProps,
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {AfterFirstPaint} from '../components/AfterFirstPaint';
 import {Icon, type IconName} from '../components/Icon';
+import {Tappable} from '../components/Tappable';
 import {useHasUnsavedEdits} from '../hooks/useDraft';
 import {titles} from '../i18n/common';
 import {wasteMessages} from '../i18n/waste';
@@ -26,6 +28,34 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   More: 'more-horiz',
 };
 
+/** The library makes each icon, label and badge anew whenever the bar is drawn. They change only with `look`. */
+const TabFace = memo(
+  function TabFace({children}: {look: string; children: ReactNode}): ReactNode {
+    return children;
+  },
+  (a, b) => a.look === b.look,
+);
+
+function renderButton({
+  role,
+  onPress,
+  style,
+  children,
+  ...rest
+}: BottomTabBarButtonProps): ReactElement {
+  const {'aria-label': label, 'aria-selected': isSelected} = rest;
+  return (
+    <Tappable
+      role={role}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={style}>
+      <TabFace look={`${label} ${isSelected}`}>{children}</TabFace>
+    </Tappable>
+  );
+}
+
 /** The library's bar. Its options are set here, so that the badge redraws the bar and no screen. */
 function Bar(props: BottomTabBarProps): ReactElement {
   const {formatMessage: t} = useIntl();
@@ -35,6 +65,7 @@ function Bar(props: BottomTabBarProps): ReactElement {
     const label = t(titles[name]);
     const hasBadge = name === 'Waste' && isUnsaved;
     return {
+      tabBarButton: renderButton,
       tabBarLabel: label,
       // Always given, since on iOS the library's own is in English.
       tabBarAccessibilityLabel: hasBadge

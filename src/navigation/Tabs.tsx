@@ -11,7 +11,7 @@ import {More} from '../screens/More';
 import {TownQuestion} from '../screens/Towns/TownQuestion';
 import {Waste} from '../screens/Waste';
 import type {TabRoutes} from '../types/routes';
-import {HEADER} from './header';
+import {TabHeader} from './header';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -23,8 +23,8 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         tabBar={props => <TabBar {...props} />}
         screenOptions={({route: {name}}) => ({
-          ...HEADER,
           title: t(name === 'Home' ? common.appName : titles[name]),
+          header: ({options}) => <TabHeader title={options.title} />,
         })}>
         <Tab.Screen name="Home" getComponent={() => Home} />
         <Tab.Screen name="Map" getComponent={() => MapScreen} />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
 
@@ -27,17 +27,22 @@ const m = defineMessages({
   },
 });
 
+function UnsavedNote(): ReactNode {
+  const {formatMessage: t} = useIntl();
+  return (
+    useHasUnsavedEdits() && (
+      <Banner icon="edit" text={t(wasteMessages.unsaved)} />
+    )
+  );
+}
+
 export function CollectionCard(): ReactElement {
   const {formatMessage: t} = useIntl();
   const navigation = useNavigation();
   const calendar = useCalendar();
-  const isUnsaved = useHasUnsavedEdits();
   const outlook = outlookAt(calendar, useNow());
   if (useUnreadable('calendar')) return <ReminderWarning />;
 
-  const unsaved = isUnsaved && (
-    <Banner icon="edit" text={t(wasteMessages.unsaved)} />
-  );
   return (
     <View style={layout.stack}>
       <Tappable onPress={() => navigation.navigate('Tabs', {screen: 'Waste'})}>
@@ -52,7 +57,7 @@ export function CollectionCard(): ReactElement {
                 text={t(wasteMessages.switchedOff)}
               />
             )}
-            {unsaved}
+            <UnsavedNote />
           </TonightCard>
         ) : (
           <View style={cardStyle}>
@@ -67,7 +72,7 @@ export function CollectionCard(): ReactElement {
               </AppText>
               <Icon name="chevron-right" color={colors.surface} />
             </View>
-            {unsaved}
+            <UnsavedNote />
           </View>
         )}
       </Tappable>
