@@ -16,6 +16,7 @@ import {Toast} from './components/Toast';
 import {RuntimeContext} from './contexts/RuntimeContext';
 import {useFeedUpdates} from './hooks/queries/feed';
 import {usePhotoRecovery} from './hooks/useProfilePhoto';
+import {CardFirst} from './navigation/CardFirst';
 import {RootStack} from './navigation/RootStack';
 import {createRuntime} from './runtime/createRuntime';
 import {Crash} from './screens/Crash';
@@ -63,7 +64,9 @@ export function App({services}: {services?: Services}): ReactElement {
         <RuntimeContext key={deletions} value={context}>
           <QueryClientProvider client={userData.queryClient}>
             <CrashBoundary fallback={restart => <Crash onRestart={restart} />}>
-              <RootStack />
+              <CardFirst>
+                <RootStack />
+              </CardFirst>
               <AfterFirstPaint>
                 <BackgroundWork />
               </AfterFirstPaint>

@@ -84,23 +84,25 @@ function refuseReanimated({modules}: Bundle, evaluated: number[]): void {
 
 /**
  * Each call of the result plays the journey in a new process: on Hermes if
- * HERMES names its VM, else on Node. It throws if a step fails, or if the app
+ * it is timed and HERMES names a VM, else on Node. It throws if a step fails, or if the app
  * throws, logs a warning or loads Reanimated.
  */
 export function prepareLaunch(
   bundle: Bundle,
   journey: Journey,
-  {isProfiled = false} = {},
+  {isProfiled = false, isTimed = false} = {},
 ): () => Run {
-  if (HERMES && isProfiled) throw new Error('Profiles need Node: unset HERMES');
+  // Compiling for Hermes takes many seconds, so only what is timed runs on it.
+  const hermes = isTimed ? HERMES : undefined;
+  if (hermes && isProfiled) throw new Error('Profiles need Node: unset HERMES');
   const script = writeScript(bundle, journey);
-  const args = HERMES
+  const args = hermes
     ? ['-Xmicrotask-queue', compileForHermes(script)]
     : [...NODE_FLAGS, path.join(__dirname, 'nodeEngine.js'), script];
   if (isProfiled) args.push('--profile');
 
   return () => {
-    const lines = execFileSync(HERMES || process.execPath, args, {
+    const lines = execFileSync(hermes || process.execPath, args, {
       encoding: 'utf8',
       stdio: 'pipe',
       maxBuffer: Infinity,

@@ -3,8 +3,7 @@ import {View} from 'react-native';
 
 import {useFeed} from '../hooks/queries/feed';
 import {compareText, fold} from '../lib/text';
-import {colors} from '../lib/theme';
-import {ListRow} from './ListRow';
+import {RadioRow} from './RadioRow';
 
 type Props = {
   label: string;
@@ -30,15 +29,10 @@ export function TownList({
   return (
     <View role="radiogroup" aria-label={label}>
       {choices.map(({id, name}) => (
-        <ListRow
+        <RadioRow
           key={id ?? 'all'}
-          role="radio"
-          aria-checked={id === townId}
-          icon={
-            id === townId ? 'radio-button-checked' : 'radio-button-unchecked'
-          }
-          tint={id === townId ? colors.blue : undefined}
           title={name}
+          isOn={id === townId}
           onPress={() => onChoose(id)}
         />
       ))}

@@ -6,9 +6,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {AfterFirstPaint} from '../components/AfterFirstPaint';
 import {Icon, type IconName} from '../components/Icon';
 import {Tappable} from '../components/Tappable';
 import {useHasUnsavedEdits} from '../hooks/useDraft';
@@ -98,14 +97,12 @@ function Bar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabBar(props: BottomTabBarProps): ReactElement {
-  const {state, insets} = props;
-  const name = state.routes[state.index]?.name;
+  const name = props.state.routes[props.state.index]?.name;
   return (
-    <AfterFirstPaint
-      placeholder={<View style={{height: BAR_HEIGHT + insets.bottom}} />}>
+    <>
       <TonightNotice hasCard={name === 'Home' || name === 'Waste'} />
       <Bar {...props} />
-    </AfterFirstPaint>
+    </>
   );
 }
 

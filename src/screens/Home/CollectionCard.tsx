@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {View} from 'react-native';
@@ -9,30 +9,26 @@ import {Icon} from '../../components/Icon';
 import {layout} from '../../components/layout';
 import {ReminderWarning} from '../../components/ReminderWarning';
 import {Tappable} from '../../components/Tappable';
-import {cardStyle, TonightCard} from '../../components/TonightCard';
+import {cardStyle} from '../../components/TonightCard';
 import {useHasUnsavedEdits} from '../../hooks/useDraft';
 import {useNow} from '../../hooks/useRuntime';
 import {useCalendar, useUnreadable} from '../../hooks/useStores';
 import {wasteMessages} from '../../i18n/waste';
 import {colors} from '../../lib/theme';
 import {outlookAt} from '../../lib/waste/tonight';
+import {SavedCard} from './SavedCard';
 
 const m = defineMessages({
   setUp: {id: 'collectionCard.setUp', defaultMessage: 'Set up your calendar'},
   open: {id: 'collectionCard.open', defaultMessage: 'Waste calendar'},
-  question: {
-    id: 'collectionCard.question',
-    defaultMessage:
-      'Tap here to answer one question, so that the evenings are right.',
-  },
 });
 
 function UnsavedNote(): ReactNode {
   const {formatMessage: t} = useIntl();
+  const isFocused = useIsFocused();
   return (
-    useHasUnsavedEdits() && (
-      <Banner icon="edit" text={t(wasteMessages.unsaved)} />
-    )
+    useHasUnsavedEdits() &&
+    isFocused && <Banner icon="edit" text={t(wasteMessages.unsaved)} />
   );
 }
 
@@ -47,18 +43,9 @@ export function CollectionCard(): ReactElement {
     <View style={layout.stack}>
       <Tappable onPress={() => navigation.navigate('Tabs', {screen: 'Waste'})}>
         {outlook ? (
-          <TonightCard outlook={outlook}>
-            {calendar.leaflet === 'unknown' && (
-              <Banner tone="info" icon="help-outline" text={t(m.question)} />
-            )}
-            {!calendar.enabled && (
-              <Banner
-                icon="notifications-off"
-                text={t(wasteMessages.switchedOff)}
-              />
-            )}
+          <SavedCard outlook={outlook}>
             <UnsavedNote />
-          </TonightCard>
+          </SavedCard>
         ) : (
           <View style={cardStyle}>
             <AppText color={colors.paleBlue}>{t(m.open)}</AppText>

@@ -1,5 +1,5 @@
 import {useCallback, useRef, type ReactElement} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {View} from 'react-native';
 
 import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {layout} from '../../components/layout';
@@ -8,18 +8,24 @@ import {
   UnreadableNotice,
 } from '../../components/UnreadableNotice';
 import {useRefresh} from '../../hooks/queries/refresh';
+import {useCardInView} from '../../hooks/useCardInView';
 import {CollectionCard} from './CollectionCard';
 import {LocalNews} from './LocalNews';
 import {RefreshablePage} from './RefreshablePage';
 
 export function Home(): ReactElement {
   const refresh = useRefresh();
-  const page = useRef<ScrollView>(null);
+  const page = useCardInView();
   const content = useRef<View>(null);
-  const scrollTo = useCallback((view: View) => {
-    if (!content.current) return;
-    view.measureLayout(content.current, (_x, y) => page.current?.scrollTo({y}));
-  }, []);
+  const scrollTo = useCallback(
+    (view: View) => {
+      if (!content.current) return;
+      view.measureLayout(content.current, (_x, y) =>
+        page.current?.scrollTo({y}),
+      );
+    },
+    [page],
+  );
   return (
     <RefreshablePage ref={page} onRefresh={refresh}>
       <View ref={content} collapsable={false} style={layout.looseStack}>

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -52,8 +52,10 @@ const m = defineMessages({
 function UnsavedBanner(): ReactNode {
   const {formatMessage: t} = useIntl();
   const {navigate} = useNavigation();
+  const isFocused = useIsFocused();
   return (
-    useHasUnsavedEdits() && (
+    useHasUnsavedEdits() &&
+    isFocused && (
       <Banner icon="edit" title={t(wasteMessages.unsaved)}>
         <Button label={m.resume} onPress={() => navigate('WasteEditor')} />
       </Banner>

@@ -6,8 +6,8 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {layout} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
+import {RadioRow} from '../../components/RadioRow';
 import {useDraft, useDraftActions} from '../../hooks/useDraft';
 import {useNow, useToast} from '../../hooks/useRuntime';
 import {
@@ -52,27 +52,6 @@ const phrases = defineMessages<{weeks: {day: string}; next: {dates: string}}>({
 
 const TYPES = ['weekly', 'fortnightly', 'monthly'] as const;
 const DATES_SHOWN = 3;
-
-function Radio({
-  title,
-  isOn,
-  onPress,
-}: {
-  title: string;
-  isOn: boolean;
-  onPress: () => void;
-}): ReactElement {
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isOn}
-      icon={isOn ? 'radio-button-checked' : 'radio-button-unchecked'}
-      tint={isOn ? colors.blue : undefined}
-      title={title}
-      onPress={onPress}
-    />
-  );
-}
 
 /** One bin's rhythm. Each complete choice goes into the unsaved edits at once. */
 export function RhythmChoice({
@@ -138,7 +117,7 @@ export function RhythmChoice({
       <View role="radiogroup" aria-label={title}>
         <AppText variant="heading">{title}</AppText>
         {TYPES.map(option => (
-          <Radio
+          <RadioRow
             key={option}
             title={t(rhythmNames[option])}
             isOn={option === type}
@@ -154,7 +133,7 @@ export function RhythmChoice({
           <AppText variant="strong">{t(m.date)}</AppText>
           {collectionsAfter({entries: [weekly], leaflet}, now, 2).map(
             ({date}) => (
-              <Radio
+              <RadioRow
                 key={isoDate(date)}
                 title={capitalise(dateName(intl, printedDate(date, leaflet)))}
                 isOn={
