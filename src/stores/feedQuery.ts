@@ -1,6 +1,7 @@
 import type {UndefinedInitialDataOptions} from '@tanstack/react-query';
 
-import {parseFeedText, usableFeed} from '../lib/feed/readFeed';
+import {parseFeedText, usableFeedSteps} from '../lib/feed/readFeed';
+import {runWithPauses} from '../lib/steps';
 import {HOUR} from '../lib/time';
 import type {FeedSource} from '../services/feedSource';
 import type {KeyValueStore} from '../services/storage';
@@ -13,19 +14,25 @@ import {
   type CachedFeed,
 } from './feedCache';
 
+const letTapsThrough = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
 /** An unchanged text gives the very same `value`, so nothing is parsed or drawn again. */
-function takeReply(
+async function takeReply(
   caches: KeyValueStore,
   text: string,
   last: CachedFeed | undefined,
-): CachedFeed {
+): Promise<CachedFeed> {
   const now = Date.now();
   if (last && wasReadFrom(caches, last, text)) {
     const confirmed = {...last, fetchedAt: now};
     cacheReplyTime(caches, confirmed);
     return confirmed;
   }
-  const value = usableFeed(parseFeedText(text), last?.value);
+  const value = await runWithPauses(
+    usableFeedSteps(parseFeedText(text), last?.value),
+    letTapsThrough,
+  );
   const feed = {value, readAt: now, fetchedAt: now};
   cacheFeed(caches, feed, text);
   return feed;

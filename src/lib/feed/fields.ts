@@ -13,27 +13,39 @@ function isBlank(value: unknown): boolean {
   return typeof value === 'string' && value.trim() === '';
 }
 
-/** One step, not a pipe of six: nearly every field of every record comes through here. */
-function textUpTo(limit: number): Field<string> {
+class Refusal {
+  constructor(readonly message: string) {}
+}
+
+/** A field that is read from trimmed text. One step, not a pipe of many: every record has a dozen. */
+function fromText<Value>(
+  read: (text: string) => Value | Refusal,
+  limit = MAX_LINE,
+): Field<Value> {
+  function readAny(value: unknown): Value | Refusal {
+    const given = typeof value === 'number' ? String(value) : value;
+    if (typeof given !== 'string') return new Refusal('must be text');
+    if (given.length > limit)
+      return new Refusal(`is longer than ${limit} characters`);
+    const text = given.trim();
+    return text === '' ? new Refusal('is empty') : read(text);
+  }
   return v.pipe(
     v.unknown(),
-    v.rawTransform(({dataset: {value}, addIssue, NEVER}) => {
-      const given = typeof value === 'number' ? String(value) : value;
-      if (typeof given !== 'string') addIssue({message: 'must be text'});
-      else if (given.length > limit) {
-        addIssue({message: `is longer than ${limit} characters`});
-      } else if (isBlank(given)) addIssue({message: 'is empty'});
-      else return given.trim();
+    v.rawTransform(({dataset, addIssue, NEVER}) => {
+      const reading = readAny(dataset.value);
+      if (!(reading instanceof Refusal)) return reading;
+      addIssue({message: reading.message});
       return NEVER;
     }),
   );
 }
 
-export const line = textUpTo(MAX_LINE);
+export const line = fromText(text => text);
 
-export const paragraphs: Field<string> = v.pipe(
-  textUpTo(MAX_BODY),
-  v.transform(text => text.replace(/\r\n?/g, '\n')),
+export const paragraphs = fromText(
+  text => (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text),
+  MAX_BODY,
 );
 
 const nothing = v.pipe(
@@ -53,11 +65,13 @@ export function optional<Value>(
 export function oneOf<const Option extends string>(
   options: readonly Option[],
 ): Field<Option> {
-  return v.pipe(
-    line,
-    v.toLowerCase(),
-    v.picklist(options, `must be one of ${options.join(', ')}`),
-  );
+  return fromText(text => {
+    const given = text.toLowerCase();
+    return (
+      options.find(option => option === given) ??
+      new Refusal(`must be one of ${options.join(', ')}`)
+    );
+  });
 }
 
 export const yesOrNo: Field<boolean> = v.pipe(
@@ -73,10 +87,10 @@ export const yesOrNo: Field<boolean> = v.pipe(
 );
 
 /** A spreadsheet drops the code's leading zero. */
-export const istatCode: Field<string> = v.pipe(
-  line,
-  v.regex(/^\d{5,6}$/, 'must be a six-digit ISTAT code'),
-  v.transform(code => code.padStart(6, '0')),
+export const istatCode = fromText(text =>
+  /^\d{5,6}$/.test(text)
+    ? text.padStart(6, '0')
+    : new Refusal('must be a six-digit ISTAT code'),
 );
 
 const blankTown = v.never('is blank: give a town’s id, or null for every town');
@@ -86,38 +100,35 @@ export const townOrAll: Field<string | null> = v.nullable(
   v.lazy(value => (isBlank(value) ? blankTown : istatCode)),
 );
 
-export const degrees: Field<number> = v.pipe(
-  line,
-  v.regex(/^[+-]?\d+([.,]\d+)?$/, 'must be decimal degrees, like 40.8231'),
-  v.transform(text => Number(text.replace(',', '.'))),
+export const degrees = fromText(text =>
+  /^[+-]?\d+([.,]\d+)?$/.test(text)
+    ? Number(text.replace(',', '.'))
+    : new Refusal('must be decimal degrees, like 40.8231'),
 );
 
-export const phone: Field<string> = v.pipe(
-  line,
-  v.transform(normalisePhone),
-  v.string(
-    'is ambiguous or incomplete: give one Italian number, with its leading 0 and no extension or second number',
-  ),
+export const phone = fromText(
+  text =>
+    normalisePhone(text) ??
+    new Refusal(
+      'is ambiguous or incomplete: give one Italian number, with its leading 0 and no extension or second number',
+    ),
 );
 
-export const webLink: Field<string> = v.pipe(
-  line,
-  v.check(isWebLink, 'must be an http:// or https:// address with no spaces'),
+export const webLink = fromText(text =>
+  isWebLink(text)
+    ? text
+    : new Refusal('must be an http:// or https:// address with no spaces'),
 );
 
-export const imageLink: Field<string> = v.pipe(
-  line,
-  v.check(isLoadable, 'must be an https:// address with no spaces'),
+export const imageLink = fromText(text =>
+  isLoadable(text)
+    ? text
+    : new Refusal('must be an https:// address with no spaces'),
 );
 
 export function moment(edge: DayEdge): Field<string> {
-  return v.pipe(
-    line,
-    v.rawTransform(({dataset, addIssue, NEVER}) => {
-      const reading = readDate(dataset.value, edge);
-      if ('iso' in reading) return reading.iso;
-      addIssue({message: reading.problem});
-      return NEVER;
-    }),
-  );
+  return fromText(text => {
+    const reading = readDate(text, edge);
+    return 'iso' in reading ? reading.iso : new Refusal(reading.problem);
+  });
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {runAtOnce, type Steps} from '../steps';
 import {isObject, knownFields} from './fieldNames';
 import {line} from './fields';
 import {isInArea, readList, type Identified} from './readList';
@@ -40,7 +41,7 @@ function listProblems(name: ListName, list: unknown): string[] {
  * throws. A faulty record is skipped, but nothing that `last` held is removed
  * from a list that is mostly faulty, nor from the towns if any is faulty.
  */
-export function readFeed(json: unknown, last?: Feed): FeedReading {
+function* readFeedSteps(json: unknown, last?: Feed): Steps<FeedReading> {
   if (!isObject(json)) {
     return {problems: [`the feed must be an object with ${PARTS.join(', ')}`]};
   }
@@ -49,12 +50,17 @@ export function readFeed(json: unknown, last?: Feed): FeedReading {
   if (problems.length > 0) return {problems};
   const townIds = new Set<string>();
 
-  function read<Item extends Identified>(
+  function* read<Item extends Identified>(
     name: ListName,
     rules: RecordRules<Item>,
     lastGood: Item[] = [],
-  ): Item[] {
-    const reading = readList(name, parts[name] as unknown[], rules, townIds);
+  ): Steps<Item[]> {
+    const reading = yield* readList(
+      name,
+      parts[name] as unknown[],
+      rules,
+      townIds,
+    );
     const {good, faultyCount} = reading;
     problems = problems.concat(reading.problems);
     const tolerated = name === 'municipalities' ? 0 : good.length;
@@ -67,7 +73,7 @@ export function readFeed(json: unknown, last?: Feed): FeedReading {
 
   const version = v.safeParse(line, parts.feedVersion);
   if (!version.success) problems.push('feedVersion is missing or is not text');
-  const municipalities = read(
+  const municipalities = yield* read(
     'municipalities',
     LIST_RULES.municipalities,
     last?.municipalities,
@@ -79,16 +85,24 @@ export function readFeed(json: unknown, last?: Feed): FeedReading {
   const feed: Feed = {
     feedVersion: version.success ? version.output : '',
     municipalities,
-    contacts: read('contacts', LIST_RULES.contacts, last?.contacts),
-    content: read('content', LIST_RULES.content, last?.content),
-    alerts: read('alerts', LIST_RULES.alerts, last?.alerts),
+    contacts: yield* read('contacts', LIST_RULES.contacts, last?.contacts),
+    content: yield* read('content', LIST_RULES.content, last?.content),
+    alerts: yield* read('alerts', LIST_RULES.alerts, last?.alerts),
   };
   return {feed, problems};
 }
 
+export function readFeed(json: unknown, last?: Feed): FeedReading {
+  return runAtOnce(readFeedSteps(json, last));
+}
+
 /** Like `readFeed`, but it throws if nothing usable is left. */
-export function usableFeed(json: unknown, last?: Feed): Feed {
-  const {feed, problems} = readFeed(json, last);
+export function* usableFeedSteps(json: unknown, last?: Feed): Steps<Feed> {
+  const {feed, problems} = yield* readFeedSteps(json, last);
   if (!feed) throw new Error(`Unusable feed: ${problems.at(-1)}`);
   return feed;
+}
+
+export function usableFeed(json: unknown, last?: Feed): Feed {
+  return runAtOnce(usableFeedSteps(json, last));
 }

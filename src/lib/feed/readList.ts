@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
+import type {Steps} from '../steps';
 import {isObject, knownFields} from './fieldNames';
 import type {Fault, RecordRules} from './records';
+
+const RECORDS_PER_STEP = 200;
 
 export type Identified = {id: string; municipalityId?: string | null};
 
@@ -26,12 +29,12 @@ export function isInArea(
 }
 
 /** Reads the records of the list called `part`, naming each fault by record and field. */
-export function readList<Item extends Identified>(
+export function* readList<Item extends Identified>(
   part: string,
   list: unknown[],
   rules: RecordRules<Item>,
   townIds: Set<string>,
-): ListReading<Item> {
+): Steps<ListReading<Item>> {
   const names = Object.keys(rules.schema.entries);
   const items = new Map<string, Item>();
   const problems: string[] = [];
@@ -45,7 +48,7 @@ export function readList<Item extends Identified>(
     return faults;
   }
 
-  list.forEach((raw, index) => {
+  function readRecord(raw: unknown, index: number): void {
     if (!isObject(raw)) {
       problems.push(`${part} #${index + 1}: is not a record`);
       return;
@@ -66,7 +69,12 @@ export function readList<Item extends Identified>(
         `${part} ${quote(fields.id)}(#${index + 1}): ${name} ${quote(fields[name])}${message}`,
       );
     }
-  });
+  }
+
+  for (let index = 0; index < list.length; index++) {
+    readRecord(list[index], index);
+    if ((index + 1) % RECORDS_PER_STEP === 0) yield;
+  }
   return {
     good: [...items.values()],
     faultyCount: list.length - items.size,
