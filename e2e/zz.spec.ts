@@ -58,7 +58,7 @@ for (const [n, width, height, large] of [
         .last()
         .scrollIntoViewIfNeeded();
       await shot();
-      await app.button(/promemoria di prova/).scrollIntoViewIfNeeded();
+      await app.button(/arriva tardi/).scrollIntoViewIfNeeded();
       await shot();
       await b(/^Giovedì/);
       await shot();

@@ -12,34 +12,37 @@ export async function reportLargeText(page: Page): Promise<void> {
   });
 }
 
-/** Runs in the page. As on a phone, icons and tab labels stay, and titles stop growing sooner. */
+/** Runs in the page. As on a phone, each text grows no further than its own props allow. */
 function doubleText(): void {
-  const sizes = [
-    ...document.querySelectorAll<HTMLElement>(
-      '[dir=auto], [dir=auto] span, input',
-    ),
-  ]
-    .filter(one => !one.dataset.doubled && !one.closest('[role=tablist]'))
-    .map(one => ({
-      one,
-      ...(({fontSize, lineHeight, fontFamily}) => ({
-        fontSize,
-        lineHeight,
-        fontFamily,
-      }))(getComputedStyle(one)),
-    }))
-    .filter(({fontFamily}) => !/material/i.test(fontFamily));
-  for (const {one, fontSize, lineHeight} of sizes) {
-    const scale = {'24px': 1.4, '20px': 1.4, '19px': 1.7}[fontSize] ?? 2;
-    one.dataset.doubled = 'true';
-    one.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+  function limitOf(element: Element): number {
+    const key = Object.keys(element).find(name =>
+      name.startsWith('__reactFiber'),
+    );
+    for (let fiber = element[key]; fiber; fiber = fiber.return) {
+      const {allowFontScaling, maxFontSizeMultiplier} =
+        fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return 2;
+  }
+  const texts = document.querySelectorAll<HTMLElement>(
+    ':is([dir=auto], [dir=auto] span, input):not([data-doubled])',
+  );
+  const sizes = [...texts].map(text => {
+    const {fontSize, lineHeight} = getComputedStyle(text);
+    return {text, fontSize, lineHeight, scale: limitOf(text)};
+  });
+  for (const {text, fontSize, lineHeight, scale} of sizes) {
+    text.dataset.doubled = 'true';
+    text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     if (lineHeight !== 'normal')
-      one.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
   }
 }
 
 /** Runs in the page. Text that leaves the screen's width or its own box, and words that break in two. */
-function findClipped(mayBreakWords: boolean): string[] {
+function findClipped(): string[] {
   const faults: string[] = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   for (let node; (node = texts.nextNode());) {
@@ -53,8 +56,7 @@ function findClipped(mayBreakWords: boolean): string[] {
       range.setEnd(node, index + word.length);
       const {left, right} = range.getBoundingClientRect();
       if (left < 0 || right > innerWidth) faults.push(`off screen: ${word}`);
-      if (!mayBreakWords && range.getClientRects().length > 1)
-        faults.push(`broken: ${word}`);
+      if (range.getClientRects().length > 1) faults.push(`broken: ${word}`);
     }
   }
   return faults;
@@ -71,7 +73,7 @@ export async function audit(
   ).toBeVisible();
   await expect(page.getByTestId('tapShield')).toHaveCount(0);
   if (isLarge) await page.evaluate(doubleText);
-  const faults = await page.evaluate(findClipped, isLarge);
+  const faults = await page.evaluate(findClipped);
   if (!isLarge) {
     const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
     for (const {impact, id, nodes} of violations) {

@@ -6,9 +6,9 @@ import {TITLE_FONT} from './fonts';
 
 type Props = TextProps & {variant?: keyof typeof styles; color?: string};
 
-/** Any larger and "Indifferenziato" would break across lines on a small phone. */
+/** Any larger and "Plastica/Metalli" would break across lines on a small phone. */
 const MAX_SCALES: Partial<Record<keyof typeof styles, number>> = {
-  title: 1.4,
+  title: 1.3,
   heading: 1.7,
 };
 

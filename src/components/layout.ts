@@ -11,6 +11,7 @@ export const layout = StyleSheet.create({
   looseStack: {gap: spacing.l},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.m},
   wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.s},
+  spread: {alignItems: 'center', justifyContent: 'space-between'},
   card: {
     padding: spacing.l,
     gap: spacing.s,

@@ -52,9 +52,11 @@ export function wasteName(intl: IntlShape, kind: WasteKind): string {
   return kind.customLabel ?? intl.formatMessage(types[kind.wasteType]);
 }
 
-/** "15 January" */
+/** "15 January", kept on one line. */
 export function dayAndMonth(intl: IntlShape, date: Date): string {
-  return intl.formatDate(date, {day: 'numeric', month: 'long'});
+  return intl
+    .formatDate(date, {day: 'numeric', month: 'long'})
+    .replace(' ', '\u00A0');
 }
 
 /** "Friday 15 January" */

@@ -35,7 +35,7 @@ import {RhythmChoice} from '../screens/Waste/RhythmChoice';
 import {RhythmList} from '../screens/Waste/RhythmList';
 import {Welcome} from '../screens/Welcome';
 import type {StackRoutes} from '../types/routes';
-import {HEADER} from './header';
+import {HeaderTitle} from './header';
 import {Tabs} from './Tabs';
 import {TonightNotice} from './TonightNotice';
 
@@ -127,7 +127,8 @@ export function RootStack(): ReactElement {
           )
         }
         screenOptions={({route}) => ({
-          ...HEADER,
+          headerTintColor: colors.navy,
+          headerTitle: props => <HeaderTitle {...props} />,
           title: t(TITLES[route.name]),
           headerBackButtonDisplayMode: 'minimal',
           headerShown: route.name !== 'Tabs',

@@ -9,6 +9,7 @@ import {
   tap,
 } from './support/app';
 
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {item} from '../services/sampleFeed';
@@ -84,7 +85,8 @@ test('each shows its own icon and its current title', async () => {
     [HOSPITAL, 'local-hospital'],
     ['Municipio', 'account-balance'],
   ]) {
-    expect(row(title).getByTestId(`icon ${icon}`, {hidden: true})).toBeTruthy();
+    const glyph = String.fromCodePoint(MaterialIcons.glyphMap[icon]);
+    expect(row(title).getByText(glyph, {hidden: true})).toBeTruthy();
   }
 });
 

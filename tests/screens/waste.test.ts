@@ -36,6 +36,16 @@ const expectMondayReminder = (
     {weekday: MONDAY, time, body},
   ]);
 
+const HELP = 'Reminder late or missing?';
+
+/** It ends on the Waste tab, as it began. */
+async function expectNoTest() {
+  await tap(HELP);
+  expectNoText('Send a test reminder');
+  await restart();
+  await tap(/^Waste(, Unsaved changes)?$/, 'tab');
+}
+
 async function pickTime(hours: number, minutes: number) {
   await tap(/^Reminder time/);
   const [picker] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
@@ -90,10 +100,12 @@ describe('saving the calendar', () => {
     fireEvent(screen.getByLabelText('Reminders'), 'valueChange', false);
     await settle();
     expect(notifications.scheduled).toEqual([]);
-    expectNoText(/^Next reminder|^Send a test/);
+    expectNoText(/^Next reminder/);
+    await expectNoTest();
     fireEvent(screen.getByLabelText('Reminders'), 'valueChange', true);
     await settle();
     expectMondayReminder();
+    await tap(HELP);
     await tap('Send a test reminder');
     expect(notifications.shown).toMatchObject([{title: 'Test reminder'}]);
   });
@@ -113,7 +125,7 @@ describe('saving the calendar', () => {
     await tap('Tuesday: Glass', 'checkbox');
     await restart();
     await openTab('Waste, Unsaved changes');
-    expectNoText(/^Send a test/);
+    await expectNoTest();
     await pickTime(19, 30);
     expectMondayReminder('19:30', 'Tomorrow: Paper');
     await tap('Finish editing');
@@ -153,7 +165,8 @@ describe('without notification permission', () => {
     await savePaperAndGlass();
     expectText('Calendar saved');
     expectText(OFF);
-    expectNoText(/^Next reminder|^Send a test/);
+    expectNoText(/^Next reminder/);
+    await expectNoTest();
     expect(notifications.scheduled).toEqual([]);
     await restart();
     expectText('Tuesday: Paper, Glass');

@@ -36,7 +36,7 @@ export function AlertCard({alert}: {alert: CivicAlert}): ReactElement {
         <Icon name="campaign" size={28} color={colors.navy} />
         <AppText
           variant="heading"
-          maxFontSizeMultiplier={1.7}
+
           style={layout.fill}>
           {title}
         </AppText>

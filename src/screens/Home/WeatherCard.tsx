@@ -57,14 +57,12 @@ export const WeatherCard = memo(function WeatherCard(
         <View key={date} accessible style={layout.row}>
           <Icon name={skyOf(code).icon} color={colors.blue} />
           <View style={layout.fill}>
-            <AppText>{dayName(date)}</AppText>
+            <View style={[layout.wrap, layout.spread]}>
+              <AppText>{dayName(date)}</AppText>
+              <AppText variant="strong">{`${Math.round(tMin)}° / ${Math.round(tMax)}°`}</AppText>
+            </View>
             <AppText variant="small">{t(skyOf(code).name)}</AppText>
           </View>
-          <AppText
-            variant="strong"
-            style={
-              layout.shrink
-            }>{`${Math.round(tMin)}° / ${Math.round(tMax)}°`}</AppText>
         </View>
       ))}
       {days.length > 0 ? (

@@ -135,7 +135,11 @@ export function Editor({startAt, onSaved}: Props): ReactElement {
           />
         )}
       </View>
-      <ReminderSettings plan={plan} onChange={edit} />
+      <ReminderSettings
+        enabled={plan.enabled}
+        time={plan.time}
+        onChange={edit}
+      />
       {!isUnreadable && isNew && <ReminderWarning />}
     </Page>
   );

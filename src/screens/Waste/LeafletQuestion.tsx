@@ -26,7 +26,7 @@ const m = defineMessages({
   },
   noted: {
     id: 'leaflet.noted',
-    defaultMessage: 'Thank you. The whole week now follows your answer.',
+    defaultMessage: 'Answer saved',
   },
 });
 

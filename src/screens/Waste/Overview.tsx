@@ -14,11 +14,12 @@ import {TonightCard} from '../../components/TonightCard';
 import {useCardInView} from '../../hooks/useCardInView';
 import {useHasUnsavedEdits} from '../../hooks/useDraft';
 import {useReminderProblem, useReminders} from '../../hooks/useReminders';
-import {useServices, useToast} from '../../hooks/useRuntime';
+import {useNow, useServices} from '../../hooks/useRuntime';
 import {useCalendar} from '../../hooks/useStores';
 import {wasteMessages} from '../../i18n/waste';
 import {spacing} from '../../lib/theme';
 import {rowsOf} from '../../lib/waste/leaflet';
+import {remindersAfter} from '../../lib/waste/requests';
 import type {Outlook} from '../../lib/waste/tonight';
 import {HelpOffer} from './HelpOffer';
 import {LeafletQuestion} from './LeafletQuestion';
@@ -33,13 +34,6 @@ const m = defineMessages({
     id: 'waste.leaflet',
     defaultMessage: 'Is every reminder a day out?',
   },
-  test: {id: 'waste.test', defaultMessage: 'Send a test reminder'},
-  testSent: {id: 'waste.testSent', defaultMessage: 'Test reminder sent.'},
-  testBlocked: {
-    id: 'waste.testBlocked',
-    defaultMessage:
-      'The test could not be shown. Allow this app’s notifications in Settings.',
-  },
   openTab: {
     id: 'waste.openTab',
     defaultMessage:
@@ -47,8 +41,7 @@ const m = defineMessages({
   },
 });
 
-// These two alone follow the editor's changes, so that a tick there does not redraw the week.
-
+/** It alone follows the editor's changes, so that a tick there does not redraw the week. */
 function UnsavedBanner(): ReactNode {
   const {formatMessage: t} = useIntl();
   const {navigate} = useNavigation();
@@ -63,19 +56,6 @@ function UnsavedBanner(): ReactNode {
   );
 }
 
-function TestRow(): ReactNode {
-  const {formatMessage: t} = useIntl();
-  const {sendTest} = useReminders();
-  const {show} = useToast();
-  const send = async (): Promise<void> =>
-    show((await sendTest()) ? m.testSent : m.testBlocked);
-  return (
-    !useHasUnsavedEdits() && (
-      <ListRow icon="notifications-active" title={t(m.test)} onPress={send} />
-    )
-  );
-}
-
 export function Overview({outlook}: {outlook: Outlook}): ReactElement {
   const {formatMessage: t} = useIntl();
   const {navigate} = useNavigation();
@@ -85,7 +65,9 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
   const {helpTopics} = useServices().device;
   const page = useCardInView();
   const isAnswered = calendar.leaflet !== 'unknown';
-  const isWorking = calendar.enabled && !problem;
+  const now = useNow();
+  const [next] =
+    calendar.enabled && !problem ? remindersAfter(calendar, now, 1) : [];
 
   return (
     <Page ref={page} contentContainerStyle={styles.page}>
@@ -96,7 +78,7 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
       <HelpOffer />
       <UnsavedBanner />
       <View>
-        <View style={[layout.wrap, styles.heading]}>
+        <View style={[layout.wrap, layout.spread, styles.heading]}>
           <AppText variant="heading" style={layout.shrink}>
             {t(m.week)}
           </AppText>
@@ -117,8 +99,9 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
         ))}
       </View>
       <ReminderSettings
-        plan={calendar}
-        isPromised={isWorking}
+        enabled={calendar.enabled}
+        time={calendar.time}
+        next={next?.date}
         onChange={reminders.change}
       />
       {helpTopics.includes('openTab') && (
@@ -137,7 +120,6 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
           title={t(wasteMessages.help)}
           onPress={() => navigate('ReminderHelp')}
         />
-        {isWorking && <TestRow />}
       </View>
     </Page>
   );
@@ -145,9 +127,5 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
 
 const styles = StyleSheet.create({
   page: {padding: spacing.page, paddingTop: spacing.m, gap: spacing.s},
-  heading: {
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: spacing.xs,
-  },
+  heading: {marginBottom: spacing.xs},
 });

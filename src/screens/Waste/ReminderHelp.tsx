@@ -6,12 +6,14 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {layout} from '../../components/layout';
 import {Page} from '../../components/Page';
+import {ReminderWarning} from '../../components/ReminderWarning';
 import {useHandOff} from '../../hooks/useHandOff';
 import {useReminders} from '../../hooks/useReminders';
 import {useServices} from '../../hooks/useRuntime';
 import {common} from '../../i18n/common';
 import {wasteMessages} from '../../i18n/waste';
 import type {HelpTopic, SettingsPage} from '../../services/device/types';
+import {TestButton} from './TestButton';
 
 const m = defineMessages({
   unusedApps: {id: 'help.unusedApps', defaultMessage: 'Unused apps'},
@@ -72,6 +74,8 @@ export function ReminderHelp(): ReactElement {
   return (
     <Page tabIndex={0}>
       <AppText variant="heading">{t(wasteMessages.help)}</AppText>
+      <ReminderWarning />
+      <TestButton />
       {helpTopics.map(topic => {
         const [title, text, page] = TOPICS[topic];
         return (

@@ -1,5 +1,5 @@
 import {isSameDay} from 'date-fns/isSameDay';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,7 +9,6 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {useNow} from '../../hooks/useRuntime';
 import {dateName, wasteMessages} from '../../i18n/waste';
 import {colors, spacing} from '../../lib/theme';
-import {remindersAfter} from '../../lib/waste/requests';
 import type {PlanChange, WastePlan} from '../../types/waste';
 import {TimeField} from './TimeField';
 
@@ -34,60 +33,58 @@ const phrases = defineMessages<{next: {day: string; time: string}}>({
   },
 });
 
-type Props = {
-  plan: WastePlan;
-  /** Whether the phone holds this plan, so that its next reminder will come. */
-  isPromised?: boolean;
+type Props = Pick<WastePlan, 'enabled' | 'time'> & {
+  /** Given only if the phone holds the plan, so that this reminder will come. */
+  next?: Date;
   onChange: (change: PlanChange) => void;
 };
 
-export function ReminderSettings({
-  plan,
-  isPromised,
+export const ReminderSettings = memo(function ReminderSettings({
+  enabled,
+  time,
+  next,
   onChange,
 }: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage: t} = intl;
   const now = useNow();
-  const [next] = isPromised ? remindersAfter(plan, now, 1) : [];
   return (
     <View style={[layout.card, styles.card]}>
       <SwitchRow
         label={t(m.reminders)}
-        isOn={plan.enabled}
-        onChange={enabled => onChange(() => ({enabled}))}
+        isOn={enabled}
+        onChange={isOn => onChange(() => ({enabled: isOn}))}
       />
-      <View style={[layout.wrap, styles.time]}>
+      <View style={[layout.wrap, layout.spread]}>
         <AppText variant="strong" style={layout.shrink}>
           {t(m.time)}
         </AppText>
         <TimeField
           label={t(m.time)}
-          time={plan.time}
-          onChange={time => onChange(() => ({time}))}
+          time={time}
+          onChange={picked => onChange(() => ({time: picked}))}
         />
       </View>
       <AppText variant="small">
-        {t(plan.time < '12:00' ? m.morning : m.evening)}
+        {t(time < '12:00' ? m.morning : m.evening)}
       </AppText>
-      {!plan.enabled && (
+      {!enabled && (
         <AppText color={colors.amber}>{t(wasteMessages.switchedOff)}</AppText>
       )}
       {next && (
         <AppText color={colors.deepBlue}>
           {t(phrases.next, {
-            day: isSameDay(next.date, now)
+            day: isSameDay(next, now)
               ? t(wasteMessages.today).toLowerCase()
-              : dateName(intl, next.date),
-            time: plan.time,
+              : dateName(intl, next),
+            time,
           })}
         </AppText>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {marginTop: spacing.s},
-  time: {alignItems: 'center', justifyContent: 'space-between'},
 });

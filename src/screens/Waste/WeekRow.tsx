@@ -68,16 +68,16 @@ export function WeekRow({weekday, plan, outlook}: Props): ReactElement {
         isMarked && styles.marked,
       ]}
       onPress={() => navigation.navigate('WasteEditor', {weekday})}>
-      <View style={!isTextLarge && styles.day}>
-        <AppText variant="strong" style={styles.tight}>
-          {rowName(intl, weekday, plan.leaflet)}
-        </AppText>
+      <AppText
+        variant="strong"
+        style={[styles.tight, !isTextLarge && styles.day]}>
+        {rowName(intl, weekday, plan.leaflet)}
         {isMarked && (
           <AppText variant="small" color={colors.deepBlue} style={styles.mark}>
-            {t([m.thisMorning, m.tonight][daysAhead] ?? m.nothing)}
+            {`\n${t([m.thisMorning, m.tonight][daysAhead] ?? m.nothing)}`}
           </AppText>
         )}
-      </View>
+      </AppText>
       <View style={[styles.bins, !isTextLarge && layout.fill]}>
         {entries.length === 0 && (
           <AppText color={colors.muted}>{t(m.none)}</AppText>

@@ -16,10 +16,6 @@ jest.mock(
   () => jest.requireActual('./views').Swipeable,
 );
 jest.mock('expo-image', () => jest.requireActual('./views').image);
-jest.mock(
-  '@expo/vector-icons/MaterialIcons',
-  () => jest.requireActual('./views').Glyph,
-);
 jest.mock('expo-notifications', () => ({}));
 jest.mock('../../../src/services/notifier/createNotifier', () => ({
   createNotifier: () => undefined,

@@ -96,10 +96,6 @@ export function Swipeable({ref, children, ...on}: SwipeableProps) {
   return <View {...{onSwipe}}>{children}</View>;
 }
 
-export function Glyph({name}: {name: string}) {
-  return <View testID={`icon ${name}`} />;
-}
-
 function Image(props: ViewProps) {
   return <View {...props} />;
 }
