@@ -207,3 +207,15 @@ describe('500 alerts', () => {
     expect(JSON.parse(stored).data.alerts).toHaveLength(1000);
   });
 });
+
+test('an alert that the phone refused is notified at the next launch', async () => {
+  jest
+    .spyOn(memoryNotifier, 'present')
+    .mockRejectedValueOnce(new Error('Refused'));
+  await moveIn();
+  replies['feed.test'] = feedWith({alerts: [alert]});
+  await pullToRefresh();
+  expect(notifications.shown).toEqual([]);
+  await restart();
+  expect(notifications.shown).toHaveLength(1);
+});

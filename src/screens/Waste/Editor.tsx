@@ -34,7 +34,7 @@ const m = defineMessages({
   },
   hint: {
     id: 'waste.hint',
-    defaultMessage: 'Tick them just as your town’s leaflet prints them.',
+    defaultMessage: 'Tick the days just as your town’s leaflet prints them.',
   },
   save: {id: 'waste.save', defaultMessage: 'Save'},
   saved: {id: 'waste.saved', defaultMessage: 'Calendar saved'},
