@@ -9,8 +9,8 @@ test('a day needs its temperatures, but not its weather code', () => {
   };
   expect(readForecast({daily})).toEqual([
     {date: '2027-01-06', tMin: 0, tMax: 9.5, code: 0},
-{date: '2027-01-08', tMin: 3, tMax: 11, code: null},
-{date: '2027-01-09', tMin: 4, tMax: 12, code: null},
+    {date: '2027-01-08', tMin: 3, tMax: 11, code: null},
+    {date: '2027-01-09', tMin: 4, tMax: 12, code: null},
   ]);
 });
 

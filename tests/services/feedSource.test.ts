@@ -86,7 +86,8 @@ test.each<[string, RequestListener, RegExp]>([
   ],
   [
     'a length over 10 MB, whose body is not waited for,',
-    (_, reply) => reply.writeHead(200, {'Content-Length': 10_000_001}).write('{'),
+    (_, reply) =>
+      reply.writeHead(200, {'Content-Length': 10_000_001}).write('{'),
     /over 10000000/,
   ],
   [
@@ -133,9 +134,7 @@ test.each([
     expect(failed).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
     await refresh;
-    expect(failed).toHaveBeenCalledWith(
-      new Error('The request was given up'),
-    );
+    expect(failed).toHaveBeenCalledWith(new Error('The request was given up'));
     app.expectCacheIntact();
   },
 );

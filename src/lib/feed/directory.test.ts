@@ -7,7 +7,9 @@ const idOf = (town: string) =>
   feed.municipalities.find(({name}) => name === town).id;
 const localHospitals = (town: string, from = feed) =>
   contactsFor(from, idOf(town))
-    .filter(contact => contact.category === 'hospital' && contact.municipalityId)
+    .filter(
+      contact => contact.category === 'hospital' && contact.municipalityId,
+    )
     .map(({id}) => id);
 
 test.each([

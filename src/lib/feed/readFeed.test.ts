@@ -118,7 +118,8 @@ describe('with a last good feed', () => {
     }),
   ).feed;
   const read = (changes: object) =>
-    readFeed(sampleFeed({municipalities: [town, aversa], ...changes}), last).feed;
+    readFeed(sampleFeed({municipalities: [town, aversa], ...changes}), last)
+      .feed;
   const ids = (changes: object) => read(changes).contacts.map(({id}) => id);
 
   test('a mostly faulty list loses nothing, and the other lists arrive', () => {
@@ -134,7 +135,9 @@ describe('with a last good feed', () => {
   });
 
   test('a list that is half good, or empty, replaces the last one', () => {
-    expect(ids({contacts: [...misspelt('a'), ...numbered('b')]})).toEqual(['b']);
+    expect(ids({contacts: [...misspelt('a'), ...numbered('b')]})).toEqual([
+      'b',
+    ]);
     expect(ids({contacts: []})).toEqual([]);
   });
 
