@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {useFavourites, useFavouritesActions} from '../hooks/useStores';
-import {useTapGuard} from '../hooks/useTapGuard';
 import type {FavouriteTarget} from '../types/favourites';
-import {Button} from './Button';
+import {FleetingButton} from './FleetingButton';
 
 const m = defineMessages({
   add: {id: 'star.add', defaultMessage: 'Add to favourites'},
@@ -13,20 +12,16 @@ const m = defineMessages({
 
 export function StarButton(target: FavouriteTarget): ReactElement {
   const {add, remove} = useFavouritesActions();
-  const guardTaps = useTapGuard();
   const isOn = useFavourites().items.some(
     ({targetType, targetId}) =>
       targetType === target.targetType && targetId === target.targetId,
   );
   return (
-    <Button
+    <FleetingButton
       look="outlined"
       icon={isOn ? 'star' : 'star-border'}
       label={isOn ? m.remove : m.add}
-      onPress={() => {
-        guardTaps();
-        (isOn ? remove : add)(target);
-      }}
+      onPress={() => (isOn ? remove : add)(target)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import {useRoute} from '@react-navigation/native';
 import {useEffect, useRef, type RefObject} from 'react';
 import type {ScrollView} from 'react-native';
 
@@ -6,13 +5,11 @@ import {useHistory} from './useStores';
 
 /**
  * For a page that begins with tonight's card. It scrolls back to the card when
- * the card stands in for the evening notice, and when a reminder is tapped.
+ * the card stands in for the evening notice, and at each new `tap` on a reminder.
  */
-export function useCardInView(): RefObject<ScrollView | null> {
+export function useCardInView(tap?: object): RefObject<ScrollView | null> {
   const page = useRef<ScrollView>(null);
   const {lastEveningShown} = useHistory();
-  const {name, params} = useRoute();
-  const tap = name === 'Waste' && params;
   useEffect(() => {
     page.current?.scrollTo({y: 0, animated: false});
   }, [lastEveningShown, tap]);

@@ -23,7 +23,7 @@ export function intlFor(language: string | null): IntlShape {
   ]);
   return createIntl({
     // Given a `locale`, the library has the system list all that it supports, which
-    // is a third of start-up. Given none, it complains and takes the default.
+    // slows start-up. Given none, it complains and takes the default.
     locale: '',
     defaultLocale: column === 'it' ? 'it' : ENGLISH,
     messages: Object.fromEntries(messages),

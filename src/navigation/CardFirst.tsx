@@ -11,7 +11,7 @@ import {SavedCard} from '../screens/Home/SavedCard';
 import {TabHeader} from './header';
 
 /**
- * Loading and mounting the navigators is a third of start-up. So the first frame
+ * Loading and mounting the navigators is much of start-up. So the first frame
  * is the top of Home without them, and `children` take its place in the next.
  */
 export function CardFirst({children}: {children: ReactNode}): ReactNode {

@@ -15,7 +15,7 @@ export type SyncRun = {
   sent: Map<string, string>;
   /** On a Save, each request is cancelled just before it is scheduled again. */
   isSave: boolean;
-  /** Called at the first failure, and the run goes on with the other days. */
+  /** Called at each failure, and the run goes on with the other days. */
   onFailure: () => void;
 };
 

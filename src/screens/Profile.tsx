@@ -7,6 +7,7 @@ import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {AppText} from '../components/AppText';
 import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
+import {FleetingButton} from '../components/FleetingButton';
 import {Icon} from '../components/Icon';
 import {layout} from '../components/layout';
 import {Page} from '../components/Page';
@@ -89,15 +90,12 @@ export function Profile(): ReactElement {
           <Icon name="person" size={72} color={colors.blue} />
         )}
       </View>
-      <Button
+      <FleetingButton
         look="outlined"
         label={m.change}
         icon={step === 'choosing' ? 'expand-less' : 'expand-more'}
         aria-expanded={step === 'choosing'}
-        onPress={() => {
-          guardTaps();
-          setStep(step === 'choosing' ? undefined : 'choosing');
-        }}
+        onPress={() => setStep(step === 'choosing' ? undefined : 'choosing')}
       />
       {step === 'denied' && (
         <Banner text={t(m.denied)}>

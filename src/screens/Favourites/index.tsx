@@ -4,8 +4,8 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {FleetingButton} from '../../components/FleetingButton';
 import {layout} from '../../components/layout';
 import {UnreadableNotice} from '../../components/UnreadableNotice';
 import {
@@ -70,7 +70,6 @@ export function Favourites({
   }
 
   function undo({item, index}: Removal): void {
-    guardTaps();
     if (actions.restore(item, index)) setRemovals(earlier);
   }
 
@@ -111,7 +110,7 @@ export function Favourites({
           <AppText numberOfLines={2}>
             {t(phrases.removed, {title: describe(latest.item).title})}
           </AppText>
-          <Button
+          <FleetingButton
             look="outlined"
             icon="undo"
             label={m.undo}

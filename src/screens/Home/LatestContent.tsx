@@ -19,7 +19,7 @@ const LATEST = 10;
 export function LatestContent({feed}: {feed: Feed}): ReactElement {
   const {formatMessage: t} = useIntl();
   const {isBuiltIn} = useServices().feed;
-  // Save moves the clock, and should not wait for the whole feed to be sorted.
+  // A return to the foreground moves the clock, and should not wait for the whole feed to be sorted.
   const now = useDeferredValue(useNow());
   const rows = useMemo(() => {
     const towns = townNames(feed);

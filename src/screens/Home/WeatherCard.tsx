@@ -17,6 +17,7 @@ import {CREDIT_LINKS} from '../../lib/links';
 import {romeDate} from '../../lib/rome';
 import {capitalise} from '../../lib/text';
 import {colors} from '../../lib/theme';
+import {noonOf} from '../../lib/time';
 import {weekdayOf} from '../../lib/waste/week';
 import {skyOf} from './sky';
 
@@ -48,7 +49,7 @@ export const WeatherCard = memo(function WeatherCard(
   const dayName = (date: string): string =>
     date === today
       ? t(wasteMessages.today)
-      : capitalise(weekdayName(intl, weekdayOf(new Date(`${date}T12:00`))));
+      : capitalise(weekdayName(intl, weekdayOf(noonOf(date))));
 
   return (
     <View style={layout.card}>

@@ -6,6 +6,7 @@ import {StyleSheet, View, type ScrollView} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {FleetingButton} from '../../components/FleetingButton';
 import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
 import {ReminderWarning} from '../../components/ReminderWarning';
@@ -67,8 +68,7 @@ export function Editor({startAt, onSaved}: Props): ReactElement {
   if (discarded && isUnsaved) setDiscarded(undefined);
 
   function save(): void {
-    if (isNew && plan.entries.length === 0 && !isUnsaved)
-      return toast.show(m.nothing);
+    if (isNew && !isUnsaved) return toast.show(m.nothing);
     guardTaps();
     if (!reminders.save(plan)) return;
     toast.show(m.saved);
@@ -113,13 +113,10 @@ export function Editor({startAt, onSaved}: Props): ReactElement {
         />
         {discarded ? (
           <Banner tone="info" icon="undo" title={t(m.discarded)}>
-            <Button
+            <FleetingButton
               look="outlined"
               label={m.undo}
-              onPress={() => {
-                guardTaps();
-                edit(() => discarded);
-              }}
+              onPress={() => edit(() => discarded)}
             />
           </Banner>
         ) : (

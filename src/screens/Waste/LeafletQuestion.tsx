@@ -3,13 +3,12 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
+import {FleetingButton} from '../../components/FleetingButton';
 import {layout} from '../../components/layout';
 import {Page} from '../../components/Page';
 import {useReminders} from '../../hooks/useReminders';
 import {useToast} from '../../hooks/useRuntime';
 import {useCalendar} from '../../hooks/useStores';
-import {useTapGuard} from '../../hooks/useTapGuard';
 import {eveningName, wasteName, weekdayName} from '../../i18n/waste';
 import {capitalise} from '../../lib/text';
 import {colors} from '../../lib/theme';
@@ -54,7 +53,6 @@ export function LeafletQuestion({
     leaflet,
   } = useCalendar();
   const reminders = useReminders();
-  const guardTaps = useTapGuard();
   const toast = useToast();
   if (!first) return null;
   const bin = wasteName(intl, first);
@@ -62,13 +60,12 @@ export function LeafletQuestion({
 
   function choice(answer: Leaflet, evening: Weekday): ReactElement {
     return (
-      <Button
+      <FleetingButton
         look={answer === leaflet ? 'filled' : 'outlined'}
         icon={answer === leaflet ? 'check' : undefined}
         label={capitalise(eveningName(intl, evening))}
         accessibilityState={{selected: answer === leaflet}}
         onPress={() => {
-          guardTaps();
           if (!reminders.change(plan => withLeaflet(plan, answer))) return;
           toast.show(m.noted);
           onAnswer?.();

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -63,7 +63,7 @@ export function Overview({outlook}: {outlook: Outlook}): ReactElement {
   const reminders = useReminders();
   const problem = useReminderProblem();
   const {helpTopics} = useServices().device;
-  const page = useCardInView();
+  const page = useCardInView(useRoute().params);
   const isAnswered = calendar.leaflet !== 'unknown';
   const now = useNow();
   const [next] =
